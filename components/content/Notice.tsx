@@ -1,0 +1,27 @@
+import type {ReactNode} from 'react';
+
+import {TextButton, type TextButtonProps} from 'components/content/TextButton';
+import {Column, Icon, type IconName, Row} from 'components/core';
+import {SecondaryText} from 'components/text';
+import type {ColorToken} from 'theme/colors';
+import {CARD_PADDING, CARD_RADIUS} from 'theme/layout';
+
+interface NoticeProps {
+  icon: IconName;
+  iconColor?: ColorToken;
+  message: string;
+  action?: TextButtonProps;
+}
+
+/** A one-line card about a condition that limits the screen, with its remedy. */
+export function Notice({icon, iconColor = 'warning', message, action}: NoticeProps): ReactNode {
+  return (
+    <Row background="surface" radius={CARD_RADIUS} paddingHorizontal={CARD_PADDING} gap={10}>
+      <Icon name={icon} color={iconColor} />
+      <Column flex={1} paddingVertical={13}>
+        <SecondaryText color="text">{message}</SecondaryText>
+      </Column>
+      {action && <TextButton {...action} />}
+    </Row>
+  );
+}

@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+
+import {TouchTarget} from 'components/core';
+import {CaptionText} from 'components/text';
+import {useOpenUrl} from 'hooks/useOpenUrl';
+import {MIN_TOUCH_SIZE} from 'theme/layout';
+import {TEXT_VARIANTS} from 'theme/typography';
+
+/** The touch target extends beyond the line of text without adding height. */
+const TOUCH_OVERHANG = (MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight) / 2;
+
+/** Open-Meteo's terms require this link beside every display of cloud data. */
+export function OpenMeteoLink(): ReactNode {
+  const openUrl = useOpenUrl();
+
+  function handlePress(): void {
+    openUrl('https://open-meteo.com/');
+  }
+
+  return (
+    <TouchTarget
+      role="link"
+      aria-label="Weather data by Open-Meteo.com"
+      onPress={handlePress}
+      style={{paddingVertical: TOUCH_OVERHANG, marginVertical: -TOUCH_OVERHANG}}>
+      <CaptionText color="text.link">Open-Meteo.com</CaptionText>
+    </TouchTarget>
+  );
+}

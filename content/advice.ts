@@ -1,0 +1,72 @@
+import {describeBearing, describeElevation} from 'content/direction';
+import {type Formatter, formatThresholdKp} from 'content/format';
+import {CLOUDY_FROM_PERCENT} from 'content/sky';
+import {isOvercast} from 'domain/cloud';
+import type {Conditions} from 'domain/conditions';
+import {isKpAtLeast} from 'domain/kp';
+import {findNextDarkDate, findTonight} from 'domain/night';
+import {computeMoon, computeSunAltitude, findDarkInterval, isMoonBright} from 'domain/sky';
+import type {Verdict} from 'domain/verdict';
+import type {OvalView} from 'domain/visibility';
+import {formatIsoDate} from 'utils/timeZone';
+
+const CIVIL_TWILIGHT_ALTITUDE = -6;
+
+/** Where to look. It also serves a None verdict, at which a custom threshold can alert. */
+export function describeWhereToLook(verdict: Verdict, {bearing, elevation}: OvalView): string {
+  const direction = describeBearing(bearing);
+  switch (verdict) {
+    case 'Overhead':
+      return `Look straight up and to the ${direction}.`;
+    case 'Visible':
+      return `Look ${direction}, ${describeElevation(elevation)}.`;
+    default:
+      return `A camera may catch a glow to the ${direction}.`;
+  }
+}
+
+function describeDaylight({observer, time}: Conditions, timeZone: string, {formatTime}: Formatter): string {
+  const reason = computeSunAltitude(observer, time) > CIVIL_TWILIGHT_ALTITUDE ? 'Daylight' : 'Still some daylight';
+  const tonight = findTonight(observer, time, timeZone);
+  const darkness = findDarkInterval(observer, tonight);
+  if (darkness) {
+    return `${reason}. It is dark enough from ${formatTime(darkness.start)}.`;
+  }
+  const nextDarkDate = findNextDarkDate(observer, tonight.date, timeZone);
+  return `Daylight all night.${nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd MMMM')}.` : ''}`;
+}
+
+function describeQuietSky({observer: {visibleKp}, liveKp}: Conditions): string {
+  if (visibleKp === null) {
+    return 'The aurora almost never comes this far from the poles.';
+  }
+  if (liveKp !== null && isKpAtLeast(liveKp.value, visibleKp)) {
+    return 'The aurora is out of range right now.';
+  }
+  return `Too quiet. It is visible here from about Kp ${formatThresholdKp(visibleKp)}.`;
+}
+
+/** The advice under the verdict: where to look, or why there is nothing to see. */
+export function composeAdvice(conditions: Conditions, timeZone: string, formatter: Formatter): string {
+  const {isDark, verdict, view} = conditions.visibility;
+  const cloudTotal = conditions.cloud?.value.cloudTotal ?? null;
+  if (!isDark) {
+    return describeDaylight(conditions, timeZone, formatter);
+  }
+  if (verdict === null || view === null) {
+    return 'There is no current aurora data.';
+  }
+  if (verdict === 'None') {
+    return describeQuietSky(conditions);
+  }
+  if (isOvercast(cloudTotal)) {
+    return `Cloud is in the way. Watch for gaps to the ${describeBearing(view.bearing)}.`;
+  }
+  const whereToLook = describeWhereToLook(verdict, view);
+  if (cloudTotal !== null && cloudTotal >= CLOUDY_FROM_PERCENT) {
+    return `${whereToLook} Cloud may hide it.`;
+  }
+  return isMoonBright(computeMoon(conditions.observer, conditions.time))
+    ? `${whereToLook} A bright moon dims it.`
+    : whereToLook;
+}

@@ -1,0 +1,44 @@
+import type {Formatter} from 'content/format';
+import {isOvercast} from 'domain/cloud';
+import type {NightOutlook} from 'domain/outlook';
+import type {Interval} from 'domain/series';
+import {getVerdictRank} from 'domain/verdict';
+import {formatIsoDate} from 'utils/timeZone';
+
+/** "23:00 to 02:00", or "now to 02:00" once `interval` has started. */
+export function describeInterval({start, end}: Interval, time: number, {formatTime}: Formatter): string {
+  return `${start <= time ? 'now' : formatTime(start)} to ${formatTime(end)}`;
+}
+
+/** A night is named after the weekday of its evening. */
+export function formatNightWeekday({date}: Pick<NightOutlook, 'date'>): string {
+  return formatIsoDate(date, 'EEEE');
+}
+
+/** The rank of the night's best verdict under an open sky. */
+function getViewingRank({bestWindow}: NightOutlook): number {
+  return getVerdictRank(bestWindow === null || isOvercast(bestWindow.meanCloud) ? 'None' : bestWindow.verdict);
+}
+
+/** The title of the Tonight timeline: the best window, or the reason for having none and the next chance. */
+export function describeTonight([tonight, ...laterNights]: NightOutlook[], time: number, formatter: Formatter): string {
+  const {darkness, verdict, bestWindow} = tonight;
+  const betterNight = laterNights.find(night => getViewingRank(night) > getViewingRank(tonight));
+  const nextChance = betterNight && `${formatNightWeekday(betterNight)} looks better.`;
+  if (darkness === null) {
+    return 'No darkness tonight';
+  }
+  if (verdict === null) {
+    return 'No forecast for tonight yet';
+  }
+  if (bestWindow === null) {
+    const isQuietThroughout = laterNights.every(night => night.verdict === 'None');
+    const withoutNextChance = isQuietThroughout ? 'Unlikely for the next three nights' : 'Unlikely tonight';
+    return nextChance ? `Unlikely tonight. ${nextChance}` : withoutNextChance;
+  }
+  if (isOvercast(bestWindow.meanCloud)) {
+    return nextChance ? `Clouded out tonight. ${nextChance}` : 'Clouded out tonight';
+  }
+  const label = bestWindow.verdict === 'Possible' ? 'Faint chance' : 'Best tonight';
+  return `${label}: ${describeInterval(bestWindow, time, formatter)}`;
+}

@@ -1,0 +1,86 @@
+import type {ReactNode} from 'react';
+import {Pressable} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ActionButton} from 'components/content/ActionButton';
+import {Badge} from 'components/content/Badge';
+import {Sheet} from 'components/content/Sheet';
+import {Column, Row, TouchTarget} from 'components/core';
+import {CaptionText} from 'components/text';
+import {capitalizeText} from 'content/format';
+import {DEV_OPTIONS, type DevOptionName} from 'dev/devOptions';
+import type {FakeServices} from 'dev/fakeServices';
+import {useDisclosure} from 'hooks/useDisclosure';
+import {runAlertCheck} from 'tasks/runAlertCheck';
+import {applyAlpha} from 'theme/colors';
+
+interface DevMenuProps {
+  services: FakeServices;
+  onChange: (changes: Record<string, string>) => unknown;
+  onReset: () => unknown;
+}
+
+/** Turns `polarSummer` into "Polar summer". */
+function formatIdentifier(identifier: string): string {
+  return capitalizeText(identifier.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`));
+}
+
+/** The marker that identifies sample data, and the menu that it opens. */
+export function DevMenu({services, onChange, onReset}: DevMenuProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [isMenuOpen, openMenu, closeMenu] = useDisclosure();
+  const {settings} = services.devState;
+
+  async function handleRunCheck(): Promise<void> {
+    closeMenu();
+    await runAlertCheck(services, 'background');
+  }
+
+  function renderValue(name: DevOptionName, value: string): ReactNode {
+    const isSelected = settings[name] === value;
+    function handlePress(): void {
+      onChange({[name]: value});
+    }
+    return (
+      <TouchTarget key={value} role="radio" aria-checked={isSelected} onPress={handlePress}>
+        <Badge label={formatIdentifier(value)} color={isSelected ? 'accent' : 'text.muted'} />
+      </TouchTarget>
+    );
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        accessibilityHint="Opens the developer menu"
+        hitSlop={14}
+        onPress={openMenu}
+        style={{
+          position: 'absolute',
+          top: Math.max(0, insets.top - 10),
+          alignSelf: 'center',
+          paddingHorizontal: 8,
+          borderRadius: 8,
+          backgroundColor: applyAlpha('background', 0.7),
+        }}>
+        <CaptionText color="warning" allowFontScaling={false}>
+          {settings.scenario === 'liveProviders' ? 'Live data' : 'Sample data'}
+        </CaptionText>
+      </Pressable>
+      {isMenuOpen && (
+        <Sheet title="Developer menu" onClose={closeMenu}>
+          {(Object.keys(DEV_OPTIONS) as DevOptionName[]).map(name => (
+            <Column key={name} role="radiogroup" aria-label={formatIdentifier(name)}>
+              <CaptionText weight="bold">{formatIdentifier(name)}</CaptionText>
+              <Row wrap style={{columnGap: 6}}>
+                {DEV_OPTIONS[name].map(value => renderValue(name, value))}
+              </Row>
+            </Column>
+          ))}
+          <ActionButton variant="secondary" label="Run a background check" onPress={handleRunCheck} />
+          <ActionButton variant="destructive" label="Reset to a fresh install" onPress={onReset} />
+        </Sheet>
+      )}
+    </>
+  );
+}

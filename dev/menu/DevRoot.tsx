@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {type ReactNode, useEffect, useState} from 'react';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {App} from 'App';
+import {openLinkInBrowser} from 'dev/browser';
+import type {FakeServices} from 'dev/fakeServices';
+import {DevMenu} from 'dev/menu/DevMenu';
+import {NotificationBanner} from 'dev/menu/NotificationBanner';
+import {startDevServices} from 'dev/startDevServices';
+import {DEEP_LINKS} from 'routes';
+import {PALETTE} from 'theme/colors';
+
+interface DevRootProps {
+  initialChanges: Record<string, string>;
+  /** False hides the sample marker and notification banners, for screenshots. */
+  hasOverlay: boolean;
+}
+
+/** Runs the app on fakes, and starts it again after each change in the developer menu. */
+export function DevRoot({initialChanges, hasOverlay}: DevRootProps): ReactNode {
+  const [services, setServices] = useState<FakeServices | null>(null);
+
+  useEffect(() => {
+    void startDevServices(initialChanges).then(setServices);
+  }, [initialChanges]);
+
+  async function handleChange(changes: Record<string, string>): Promise<void> {
+    setServices(null);
+    setServices(await startDevServices(changes));
+  }
+
+  async function handleReset(): Promise<void> {
+    setServices(null);
+    openLinkInBrowser(DEEP_LINKS.now);
+    await AsyncStorage.clear();
+    setServices(await startDevServices({}));
+  }
+
+  return (
+    <SafeAreaProvider style={{backgroundColor: PALETTE.background}}>
+      {services && <App services={services} />}
+      {services && hasOverlay && (
+        <>
+          <DevMenu services={services} onChange={handleChange} onReset={handleReset} />
+          <NotificationBanner push={services.push} />
+        </>
+      )}
+    </SafeAreaProvider>
+  );
+}

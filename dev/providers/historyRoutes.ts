@@ -1,0 +1,3 @@
+import type {Routes} from 'dev/providers/wireFormat';
+
+export const HISTORY_ROUTES: Routes = {};

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {openURL} from 'expo-linking';
+
+import {type DevSettings, GRANTED_PERMISSIONS, parseDevSettings} from 'dev/devOptions';
+import {DevState} from 'dev/devState';
+import {createFakeServices, type FakeServices} from 'dev/fakeServices';
+import {seedFeedCache, seedOnboardedState, seedSolarWindHistory} from 'dev/seedState';
+import {FEED_CACHE_KEY} from 'storage/feedCache';
+import {refreshEntitlement} from 'tasks/entitlement';
+import {refreshCurrentLocation} from 'tasks/savedLocations';
+
+const DEV_SETTINGS_KEY = 'devSettings';
+const OFFLINE_CACHE_AGE_MINUTES = 48;
+
+function saveDevSettings(settings: DevSettings): void {
+  void AsyncStorage.setItem(DEV_SETTINGS_KEY, JSON.stringify(settings));
+}
+
+/** Creates the fakes from the stored developer settings and `changes`. `onboarded=true` skips onboarding. */
+export async function startDevServices(changes: Record<string, string>): Promise<FakeServices> {
+  const isOnboarded = changes.onboarded === 'true';
+  const storedSettings = JSON.parse((await AsyncStorage.getItem(DEV_SETTINGS_KEY)) ?? '{}') as object;
+  const settings = parseDevSettings({...(isOnboarded && GRANTED_PERMISSIONS), ...storedSettings, ...changes});
+  saveDevSettings(settings);
+
+  // The scenario's clock starts over, so earlier downloads would lie in its future.
+  await AsyncStorage.removeItem(FEED_CACHE_KEY);
+  const services = createFakeServices(new DevState(settings, saveDevSettings), AsyncStorage);
+  services.system.openedUrlListeners.addListener(url => url.startsWith('https:') && void openURL(url));
+  if (services.devState.scenario.network === 'live') {
+    services.clock.setTime(Date.now());
+  }
+  if (isOnboarded) {
+    await seedOnboardedState(services);
+  }
+  if (services.devState.scenario.network === 'online' || settings.scenario === 'offline') {
+    await seedSolarWindHistory(services);
+  }
+  if (settings.scenario === 'offline') {
+    await seedFeedCache(services, OFFLINE_CACHE_AGE_MINUTES);
+  }
+  await refreshEntitlement(services);
+  await refreshCurrentLocation(services, 'foreground');
+  services.clock.startTicking();
+  return services;
+}

@@ -1,0 +1,60 @@
+/** Every time in the app is a number of milliseconds since the Unix epoch. A series ascends by `time`. */
+export interface Sample {
+  time: number;
+}
+
+export interface ValueSample extends Sample {
+  value: number;
+}
+
+/** Includes `start` and excludes `end`. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+export function containsTime(interval: Interval, time: number): boolean {
+  return time >= interval.start && time < interval.end;
+}
+
+export function intersectIntervals(first: Interval, second: Interval): Interval | null {
+  const start = Math.max(first.start, second.start);
+  const end = Math.min(first.end, second.end);
+  return start < end ? {start, end} : null;
+}
+
+/** Returns the samples after `endTime - durationMs`, up to and including `endTime`. */
+export function sliceWindow<T extends Sample>(samples: T[], endTime: number, durationMs: number): T[] {
+  return samples.filter(sample => sample.time > endTime - durationMs && sample.time <= endTime);
+}
+
+/** Omits the samples for which `getValue` returns null. */
+export function extractValues<T extends Sample>(samples: T[], getValue: (sample: T) => number | null): ValueSample[] {
+  const values: ValueSample[] = [];
+  for (const sample of samples) {
+    const value = getValue(sample);
+    if (value !== null) {
+      values.push({time: sample.time, value});
+    }
+  }
+  return values;
+}
+
+/** Returns an ascending series. Of several samples with the same time, the last is kept. */
+export function sortSeries<T extends Sample>(samples: T[]): T[] {
+  const samplesByTime = new Map(samples.map(sample => [sample.time, sample]));
+  return [...samplesByTime.values()].sort((first, second) => first.time - second.time);
+}
+
+/** Returns each maximal run of consecutive items that satisfy `isIncluded`. */
+export function findRuns<T>(items: T[], isIncluded: (item: T) => boolean): T[][] {
+  const runs: T[][] = [[]];
+  for (const item of items) {
+    if (isIncluded(item)) {
+      runs[runs.length - 1].push(item);
+    } else {
+      runs.push([]);
+    }
+  }
+  return runs.filter(run => run.length > 0);
+}

@@ -1,0 +1,44 @@
+import {expect, test} from 'e2e/fixtures';
+
+const STEPS = [
+  {name: 'welcome', buttonName: 'Get started'},
+  {name: 'location', buttonName: 'Use my location'},
+  {name: 'background', buttonName: 'Allow in the background'},
+  {name: 'notifications', buttonName: 'Turn on alerts'},
+];
+
+async function openLocationPicker(app, page) {
+  await app.openPath('/', {onboarded: false, locationPermission: 'willDeny'});
+  await page.getByRole('button', {name: 'Get started'}).click();
+  await page.getByRole('button', {name: 'Use my location'}).click();
+  await expect(page.getByText('Location access is off')).toBeVisible();
+}
+
+test('onboarding leads to a storm night @layout', async ({app, page}) => {
+  await app.openPath('/', {onboarded: false});
+  for (const {name, buttonName} of STEPS) {
+    const button = page.getByRole('button', {name: buttonName});
+    await expect(button).toBeVisible();
+    await app.saveScreenshot(`onboarding-${name}`);
+    await button.click();
+  }
+  await expect(page.getByRole('heading', {name: 'Visible'})).toBeVisible();
+});
+
+test('the location picker searches @layout', async ({app, page}) => {
+  await openLocationPicker(app, page);
+  await app.saveScreenshot('picker-empty');
+  await page.getByLabel('Town or city').fill('tro');
+  await expect(page.getByText('Tromsø', {exact: true})).toBeVisible();
+  await app.saveScreenshot('picker-results');
+});
+
+test('the location picker names an invalid coordinate', async ({app, page}) => {
+  await openLocationPicker(app, page);
+  await page.getByRole('radio', {name: 'Coordinates'}).click();
+  await page.getByLabel('Latitude').fill('94,15');
+  await page.getByLabel('Longitude').fill('−21.9');
+  await page.getByRole('button', {name: 'Use these coordinates'}).click();
+  await expect(page.getByText('Latitude must be between')).toBeVisible();
+  await app.saveScreenshot('picker-coordinates');
+});

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+
+import {CURRENT_LOCATION_ID} from 'domain/location';
+import {useSaveAction} from 'hooks/useSaveAction';
+import {useServices} from 'hooks/useServices';
+import {saveCurrentPosition, selectLocation} from 'tasks/savedLocations';
+
+export type LocateResult = 'located' | 'denied' | 'unavailable' | 'unsaved';
+
+interface LocateHandle {
+  isLocating: boolean;
+  /** Asks for permission if needed, then saves and selects the device's position. */
+  locateDevice: () => Promise<LocateResult>;
+}
+
+export function useLocateDevice(): LocateHandle {
+  const services = useServices();
+  const awaitSave = useSaveAction();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function selectDevicePosition(): Promise<LocateResult> {
+    if ((await services.location.foregroundPermission.requestAccess()) !== 'granted') {
+      return 'denied';
+    }
+    const position = await services.location.getCurrentPosition();
+    if (position === null) {
+      return 'unavailable';
+    }
+    const write = saveCurrentPosition(services, position).then(() => selectLocation(services, CURRENT_LOCATION_ID));
+    return (await awaitSave(write)) ? 'located' : 'unsaved';
+  }
+
+  function locateDevice(): Promise<LocateResult> {
+    setIsLocating(true);
+    return selectDevicePosition().finally(() => setIsLocating(false));
+  }
+
+  return {isLocating, locateDevice};
+}

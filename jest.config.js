@@ -1,0 +1,47 @@
+// These packages publish only ES modules, so Babel must transform them.
+const ESM_PACKAGES = 'd3-|internmap|@shopify/flash-list|fast-check|pure-rand|react-error-boundary';
+
+function createProject({displayName, platform, testMatch, ignorePatterns = [], ...overrides}) {
+  const {transform, transformIgnorePatterns} = require(`jest-expo/${platform}/jest-preset`);
+  const babelTransform = transform['\\.[jt]sx?$'];
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: ['/node_modules/', ...ignorePatterns],
+    modulePaths: ['<rootDir>'],
+    modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/(ios|android)/'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setupConsole.ts'],
+    transform: {'\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform},
+    transformIgnorePatterns: transformIgnorePatterns.map(pattern => pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`)),
+    ...overrides,
+  };
+}
+
+/** Runs `*.test.tsx` files, which may import React Native, under the preset of `platform`. */
+function createPlatformProject(platform) {
+  return createProject({
+    displayName: platform,
+    platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setupNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setupConsole.ts', '<rootDir>/tests/setupAppState.ts'],
+  });
+}
+
+/** Runs files that import no React Native, in plain Node. */
+function createNodeProject(displayName, pattern, ignorePatterns) {
+  return createProject({displayName, platform: 'ios', testMatch: [`<rootDir>/${pattern}`], ignorePatterns});
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('unit', '**/*.test.ts', ['<rootDir>/tests/(recordings|native)/']),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    createNodeProject('recordings', 'tests/recordings/**/*.test.ts'),
+    createNodeProject('native', 'tests/native/**/*.test.ts'),
+  ],
+};

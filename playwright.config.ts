@@ -1,0 +1,41 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+import {defineConfig} from '@playwright/test';
+
+/** Without a Chromium on PATH, Playwright uses the one from `npx playwright install chromium`. */
+function findChromium(): string | undefined {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  return directories
+    .flatMap(directory => ['chromium', 'chromium-browser'].map(name => join(directory, name)))
+    .find(existsSync);
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: {timeout: 30_000},
+  reporter: 'dot',
+  use: {
+    deviceScaleFactor: 1,
+    hasTouch: true,
+    launchOptions: {executablePath: findChromium()},
+  },
+  projects: [
+    {name: '390x844', use: {viewport: {width: 390, height: 844}}, metadata: {insets: {top: 47, bottom: 34}}},
+    {name: '320x568', use: {viewport: {width: 320, height: 568}}, metadata: {insets: {top: 20, bottom: 0}}},
+    {
+      name: '430x932',
+      grep: /@layout/,
+      use: {viewport: {width: 430, height: 932}},
+      metadata: {insets: {top: 59, bottom: 34}},
+    },
+    {
+      name: 'large-text',
+      grep: /@layout/,
+      use: {viewport: {width: 390, height: 844}},
+      metadata: {insets: {top: 47, bottom: 34}, fontScale: 2},
+    },
+  ],
+});

@@ -1,0 +1,3 @@
+export interface CameraAdapters {
+  camera?: never;
+}

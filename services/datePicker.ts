@@ -1,0 +1,3 @@
+export interface DatePickerAdapters {
+  datePicker?: never;
+}

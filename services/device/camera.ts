@@ -1,0 +1,5 @@
+import type {CameraAdapters} from 'services/camera';
+
+export function createDeviceCameraAdapters(): CameraAdapters {
+  return {};
+}

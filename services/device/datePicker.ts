@@ -1,0 +1,5 @@
+import type {DatePickerAdapters} from 'services/datePicker';
+
+export function createDeviceDatePickerAdapters(): DatePickerAdapters {
+  return {};
+}

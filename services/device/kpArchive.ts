@@ -1,0 +1,5 @@
+import type {KpArchiveAdapters} from 'services/kpArchive';
+
+export function createDeviceKpArchiveAdapters(): KpArchiveAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {MapAdapters} from 'services/map';
+
+export function createDeviceMapAdapters(): MapAdapters {
+  return {};
+}

@@ -1,0 +1,3 @@
+export interface KpArchiveAdapters {
+  kpArchive?: never;
+}

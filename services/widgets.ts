@@ -1,0 +1,3 @@
+export interface WidgetAdapters {
+  widgets?: never;
+}
