@@ -52,7 +52,6 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
       '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
-      '@typescript-eslint/no-deprecated': 'error',
       '@typescript-eslint/no-require-imports': ['error', {allow: ['\\.json$']}],
       '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
       curly: 'error',

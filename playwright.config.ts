@@ -1,21 +1,12 @@
-import {existsSync} from 'node:fs';
-import {delimiter, join} from 'node:path';
-
 import {defineConfig} from '@playwright/test';
 
-/** Without a Chromium on PATH, Playwright uses the one from `npx playwright install chromium`. */
-function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(delimiter);
-  return directories
-    .flatMap(directory => ['chromium', 'chromium-browser'].map(name => join(directory, name)))
-    .find(existsSync);
-}
+import {findChromium} from 'scripts/findChromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   timeout: 120_000,
-  expect: {timeout: 30_000},
+  expect: {timeout: 20_000},
   reporter: 'dot',
   use: {
     deviceScaleFactor: 1,

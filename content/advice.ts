@@ -33,7 +33,7 @@ function describeDaylight({observer, time}: Conditions, timeZone: string, {forma
     return `${reason}. It is dark enough from ${formatTime(darkness.start)}.`;
   }
   const nextDarkDate = findNextDarkDate(observer, tonight.date, timeZone);
-  return `Daylight all night.${nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd MMMM')}.` : ''}`;
+  return `Daylight all night.${nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd\u00a0MMMM')}.` : ''}`;
 }
 
 function describeQuietSky({observer: {visibleKp}, liveKp}: Conditions): string {

@@ -43,9 +43,9 @@ const WIND_SPEED_LEVELS: Levels = [
   {min: 0, note: 'Slow', isFavorable: false},
 ];
 const NEWELL_LEVELS: Levels = [
-  {min: 20_000, note: 'Very strong energy flow', isFavorable: true},
+  {min: 20_000, note: 'Intense energy flow', isFavorable: true},
   {min: 10_000, note: 'Strong energy flow', isFavorable: true},
-  {min: 4_000, note: 'Moderate energy flow', isFavorable: false},
+  {min: 4_000, note: 'Normal energy flow', isFavorable: false},
   {min: 0, note: 'Weak energy flow', isFavorable: false},
 ];
 const NO_DATA: Interpretation = {note: 'No data', isFavorable: false};
@@ -141,7 +141,7 @@ export function describeBz({bz, series}: Conditions): Measurement {
 export function describeWindSpeed({windSpeed, series}: Conditions, formatter: Formatter): Measurement {
   return {
     ...interpretLevel(windSpeed, WIND_SPEED_LEVELS),
-    label: 'Solar wind',
+    label: 'Wind',
     explanation: NOW_EXPLANATIONS.windSpeed,
     reading: windSpeed,
     valueText: formatter.formatSpeed(windSpeed?.value),

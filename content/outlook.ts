@@ -1,3 +1,5 @@
+import {greatest} from 'd3-array';
+
 import type {Formatter} from 'content/format';
 import {isOvercast} from 'domain/cloud';
 import type {NightOutlook} from 'domain/outlook';
@@ -23,7 +25,8 @@ function getViewingRank({bestWindow}: NightOutlook): number {
 /** The title of the Tonight timeline: the best window, or the reason for having none and the next chance. */
 export function describeTonight([tonight, ...laterNights]: NightOutlook[], time: number, formatter: Formatter): string {
   const {darkness, verdict, bestWindow} = tonight;
-  const betterNight = laterNights.find(night => getViewingRank(night) > getViewingRank(tonight));
+  const betterNights = laterNights.filter(night => getViewingRank(night) > getViewingRank(tonight));
+  const betterNight = greatest(betterNights, getViewingRank);
   const nextChance = betterNight && `${formatNightWeekday(betterNight)} looks better.`;
   if (darkness === null) {
     return 'No darkness tonight';

@@ -28,7 +28,7 @@ export const SAMPLE_LOCATIONS = {
 };
 
 // prettier-ignore
-const getFairCloudByHour = createCurve([[-8, 55], [-3, 25], [-1, 6], [3, 4], [6, 60], [11, 92], [18, 45], [24, 28], [30, 12], [42, 30], [48, 66], [56, 85], [70, 20]]);
+const getFairCloudByHour = createCurve([[-8, 55], [-3, 25], [-1, 6], [3, 4], [6, 60], [11, 92], [18, 45], [24, 28], [30, 12], [42, 30], [48, 56], [56, 64], [62, 85], [70, 20]]);
 // prettier-ignore
 const getOvercastCloudByHour = createCurve([[-6, 80], [-1, 90], [1, 90], [8, 100], [16, 60], [22, 10], [50, 35]]);
 

@@ -51,6 +51,8 @@ export const test = baseTest.extend({
     page.on('console', message => message.type() === 'error' && consoleErrors.push(message.text()));
     page.on('pageerror', error => consoleErrors.push(error.message));
     await page.route('**/*', serveBuild);
+    // The development bundle connects to Metro for live reload.
+    await page.routeWebSocket(/./, () => undefined);
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets: project.metadata.insets});
 

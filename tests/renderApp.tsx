@@ -1,4 +1,4 @@
-import {act, render} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 import {App} from 'App';
@@ -48,5 +48,11 @@ export async function renderApp(services, path?) {
 export async function changeAppState(state) {
   const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
   await act(() => listeners.forEach(([, listener]) => listener(state)));
+  await flushPendingWork();
+}
+
+/** Presses the button whose accessible name matches `name`, and waits for what that starts. */
+export async function pressButton(name) {
+  await fireEvent.press(screen.getByRole('button', {name}));
   await flushPendingWork();
 }

@@ -19,3 +19,10 @@ export const TEXT_VARIANTS = {
   secondary: {fontSize: 14, lineHeight: 19, weight: 'regular', maxScale: 2},
   caption: {fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2},
 } satisfies Record<string, TextVariant>;
+
+const COMPACT_MAX_SCALE = 1.3;
+
+/** For text in a control, a badge or a fixed column, which has little room to grow. */
+export function createCompactVariant(variant: TextVariant): TextVariant {
+  return {...variant, lineHeight: variant.lineHeight - 1, maxScale: Math.min(variant.maxScale, COMPACT_MAX_SCALE)};
+}

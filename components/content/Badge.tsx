@@ -27,7 +27,7 @@ export function Badge({label, color, icon}: BadgeProps): ReactNode {
       gap={4}
       style={{backgroundColor: applyAlpha(color, 0.15)}}>
       {icon && <Icon name={icon} size={13} color={labelColor} />}
-      <SecondaryText color={labelColor} weight="bold" maxFontSizeMultiplier={1.4}>
+      <SecondaryText color={labelColor} weight="bold" isCompact>
         {label}
       </SecondaryText>
     </Row>

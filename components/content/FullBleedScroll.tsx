@@ -27,7 +27,7 @@ export function FullBleedScroll(scrollProps: ComponentProps<typeof ScrollContent
           width: '100%',
           height: insets.top,
           backgroundColor: PALETTE.background,
-          opacity: isScrolled ? 0.94 : 0,
+          opacity: isScrolled ? 1 : 0,
           transitionProperty: 'opacity',
           transitionDuration: 150,
         }}

@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {type ComponentRef, type ReactNode, type Ref, use, useState} from 'react';
 import {RefreshControl, ScrollView, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ interface ScrollContentProps extends ScrollViewProps {
 /** A screen's scrolling column of cards. It ends above the home bar. */
 export function ScrollContent({onRefresh, contentContainerStyle, ...scrollProps}: ScrollContentProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function handleRefresh(): void {

@@ -12,7 +12,7 @@ export interface TextButtonProps {
 export function TextButton({label, onPress}: TextButtonProps): ReactNode {
   return (
     <TouchTarget onPress={onPress}>
-      <SecondaryText color="accent" weight="bold" align="right">
+      <SecondaryText color="accent" weight="bold" align="right" isCompact>
         {label}
       </SecondaryText>
     </TouchTarget>

@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string>({
           borderRadius: CONTROL_RADIUS - TRACK_PADDING,
           backgroundColor: isSelected ? PALETTE.divider : undefined,
         }}>
-        <BodyText weight="bold" align="center" color={isSelected ? 'text' : 'text.muted'} maxFontSizeMultiplier={1.4}>
+        <BodyText weight="bold" align="center" color={isSelected ? 'text' : 'text.muted'} isCompact>
           {option.label}
         </BodyText>
       </TouchTarget>

@@ -35,7 +35,7 @@ export function LocationHeader(): ReactNode {
           <HeadingText numberOfLines={1}>{location.name}</HeadingText>
           <Icon name="chevron-down" size={16} />
         </Row>
-        <SecondaryText color="text" maxFontSizeMultiplier={1.5} style={{opacity: 0.85}}>
+        <SecondaryText color="text" isCompact style={{opacity: 0.85}}>
           {`${townDistance}${formatNumber(conditions.observer.magLat, 1)}° geomagnetic`}
         </SecondaryText>
       </TouchTarget>

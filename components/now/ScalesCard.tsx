@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {Badge} from 'components/content/Badge';
 import {Column, Row} from 'components/core';
@@ -22,6 +23,7 @@ interface ScalesCardProps {
 
 export function ScalesCard({isOffline}: ScalesCardProps): ReactNode {
   const {scales} = useConditions().conditions;
+  const {fontScale} = useWindowDimensions();
   const isStale = isOffline || scales === null || scales.isStale;
   const entries = SCALES.map(scale => {
     const level = scales?.value[scale.key] ?? null;
@@ -35,14 +37,14 @@ export function ScalesCard({isOffline}: ScalesCardProps): ReactNode {
       reading={scales}
       isStale={isStale}
       section="kp">
-      <Row wrap justify="space-between" gap={8} style={{marginTop: 6}}>
+      <Row wrap gap={4} style={{marginTop: 6}}>
         {entries.map(({letter, name, level, levelName}) => (
-          <Row key={letter} gap={8}>
+          <Row key={letter} wrap gap={6} style={{flexGrow: 1, flexBasis: 72 * fontScale}}>
             <Badge
               label={letter + formatNumber(level)}
               color={isStale || level === null ? 'text.stale' : STORM_LEVEL_COLORS[level]}
             />
-            <Column>
+            <Column style={{minWidth: 52}}>
               <CaptionText color="text.stale">{name}</CaptionText>
               <SecondaryText color={isStale ? 'text.stale' : 'text'}>{levelName}</SecondaryText>
             </Column>

@@ -13,7 +13,7 @@ import {CARD_PADDING, CARD_RADIUS} from 'theme/layout';
 function describeActivePhase({phase, etaMin}: SubstormState): string | null {
   switch (phase) {
     case 'Growth':
-      return etaMin ? `A substorm may start in about ${etaMin} min` : 'A substorm may start at any moment';
+      return etaMin ? `Substorm in about ${etaMin}\u00a0min` : 'A substorm is due';
     case 'Onset':
       return 'A substorm has just started';
     case 'Expansion':

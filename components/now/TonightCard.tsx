@@ -48,7 +48,7 @@ export function TonightCard({isOffline}: TonightCardProps): ReactNode {
   return (
     <Card gap={8}>
       <TouchTarget
-        aria-label={`${title}. Aurora: ${tonight.verdict ?? 'unknown'}. Sky: ${cloudSummary}. ${moonPhase}.`}
+        aria-label={`${title}\nAurora: ${tonight.verdict ?? 'unknown'}. Sky: ${cloudSummary}. ${moonPhase}.`}
         onPress={handlePress}>
         <Column gap={10}>
           <Row justify="space-between" gap={GAP}>

@@ -23,7 +23,8 @@ interface OnboardingStepProps {
 }
 
 export function OnboardingStep({verdict, title, message, assurance, children}: OnboardingStepProps): ReactNode {
-  const skyHeight = Math.max(MIN_SKY_HEIGHT, useWindowDimensions().height - CONTENT_HEIGHT);
+  const {height, fontScale} = useWindowDimensions();
+  const skyHeight = Math.max(MIN_SKY_HEIGHT, height - CONTENT_HEIGHT * fontScale);
   return (
     <FullBleedScroll alwaysBounceVertical={false}>
       <Sky height={skyHeight} verdict={verdict} style={{marginHorizontal: -SCREEN_MARGIN}} />

@@ -18,6 +18,7 @@ import {useConditionsQueries} from 'hooks/useConditions';
 import {useFeedStatus} from 'hooks/useFeedStatus';
 
 const SKY_HEIGHT_FRACTION = 0.28;
+const MIN_SKY_HEIGHT = 190;
 /** The verdict starts this far above the lower edge of the sky, in front of the ridges. */
 const VERDICT_OVERLAP = 44;
 
@@ -35,7 +36,8 @@ const SKELETON = (
 
 export function NowScreen(): ReactNode {
   const insets = useSafeAreaInsets();
-  const skyHeight = insets.top + Math.round(SKY_HEIGHT_FRACTION * useWindowDimensions().height);
+  const windowHeight = useWindowDimensions().height;
+  const skyHeight = insets.top + Math.max(MIN_SKY_HEIGHT, Math.round(SKY_HEIGHT_FRACTION * windowHeight));
   const status = useFeedStatus(Object.values(useConditionsQueries()));
   return (
     <FullBleedScroll onRefresh={status.refreshFeeds} testID="now-screen">

@@ -39,7 +39,7 @@ export function CloudLayer({width, height, cloudTotal, isDaytime}: CloudLayerPro
         </RadialGradient>
       </Defs>
       <Rect width={width} height={height} fill={SKY_COLORS.overcast} opacity={0.7 * cover ** 3} />
-      {CLOUDS.slice(0, Math.round(cover * MAX_CLOUD_COUNT)).map(({x, y, size}, index) => (
+      {CLOUDS.slice(0, Math.round(cover ** 1.5 * MAX_CLOUD_COUNT)).map(({x, y, size}, index) => (
         <Ellipse
           key={index}
           cx={x * width}

@@ -2,16 +2,29 @@ import type {ReactNode} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 
 import {type ColorToken, PALETTE} from 'theme/colors';
-import {FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant} from 'theme/typography';
+import {createCompactVariant, FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant} from 'theme/typography';
 
-export interface StyledTextProps extends TextProps {
+export interface StyledTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   color?: ColorToken;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
+  /** Limits growth with the system's text size, for text in a control, a badge or a fixed column. */
+  isCompact?: boolean;
 }
 
-function createTextComponent(variant: TextVariant, defaultColor: ColorToken): (props: StyledTextProps) => ReactNode {
-  return function StyledText({color = defaultColor, weight = variant.weight, align, style, ...textProps}) {
+function createTextComponent(
+  baseVariant: TextVariant,
+  defaultColor: ColorToken,
+): (props: StyledTextProps) => ReactNode {
+  return function StyledText({
+    color = defaultColor,
+    weight = baseVariant.weight,
+    align,
+    isCompact,
+    style,
+    ...textProps
+  }) {
+    const variant = isCompact ? createCompactVariant(baseVariant) : baseVariant;
     const variantStyle: TextStyle = {
       color: PALETTE[color],
       fontFamily: FONT_FAMILIES[weight],

@@ -2,16 +2,17 @@
 import {Dimensions, Platform} from 'react-native';
 
 import {LINK_PREFIX} from 'routes';
-import {TEXT_VARIANTS} from 'theme/typography';
+import {createCompactVariant, TEXT_VARIANTS} from 'theme/typography';
 
 /** A browser has no system text size, so each text variant is enlarged by a style rule. */
 function applyFontScale(fontScale: number): void {
   const style = document.createElement('style');
   style.textContent = Object.values(TEXT_VARIANTS)
+    .flatMap(variant => [variant, createCompactVariant(variant)])
     .map(({fontSize, lineHeight, maxScale}) => {
       const scale = Math.min(fontScale, maxScale);
       const declarations = `font-size: ${scale * fontSize}px !important; line-height: ${scale * lineHeight}px !important`;
-      return `[style*="Lato"][style*="font-size: ${fontSize}px"]:not([role="tab"] *) {${declarations}}`;
+      return `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]:not([role="tab"] *) {${declarations}}`;
     })
     .join('\n');
   document.head.append(style);

@@ -1,0 +1,5 @@
+import type {ExpoConfig} from 'expo/config';
+
+export const APP_GROUP = 'group.app.auroraalert';
+
+export const WIDGET_PLUGINS: NonNullable<ExpoConfig['plugins']> = [];
