@@ -1,5 +1,0 @@
-import type {DatePickerAdapters} from 'services/datePicker';
-
-export function createDeviceDatePickerAdapters(): DatePickerAdapters {
-  return {};
-}
