@@ -1,0 +1,44 @@
+import tinycolor from 'tinycolor2';
+
+import {PALETTE} from 'theme/colors';
+
+export interface BandStyle {
+  color: string;
+  /** Bands are nested, so each is drawn over all the lower ones. */
+  opacity: number;
+}
+
+/** One per entry of BAND_THRESHOLDS. */
+export const BAND_STYLES: BandStyle[] = [
+  {color: '#1C6E62', opacity: 0.5},
+  {color: '#2BA07F', opacity: 0.5},
+  {color: PALETTE['verdict.visible'], opacity: 0.55},
+  {color: PALETTE.warning, opacity: 0.72},
+  {color: PALETTE['verdict.overhead'], opacity: 0.82},
+];
+
+const STALE_BAND_STYLES: BandStyle[] = ['#3A445B', '#515C76', '#6A7691', '#8490AA', '#AAB5CC'].map(color => ({
+  color,
+  opacity: 0.55,
+}));
+
+export const MAP_COLORS = {
+  ocean: '#0A1020',
+  /** Translucent, because land is drawn over the bands. */
+  land: 'rgba(125, 155, 225, 0.15)',
+  coastline: 'rgba(190, 208, 245, 0.26)',
+  border: 'rgba(190, 208, 245, 0.14)',
+  graticule: 'rgba(190, 208, 245, 0.07)',
+  daySide: 'rgba(120, 160, 235, 0.11)',
+  viewRange: 'rgba(242, 245, 251, 0.75)',
+  pin: PALETTE['verdict.possible'],
+  pinOutline: PALETTE.text,
+} as const;
+
+export function getBandStyles(isStale: boolean): BandStyle[] {
+  return isStale ? STALE_BAND_STYLES : BAND_STYLES;
+}
+
+export function formatBandFill({color, opacity}: BandStyle): string {
+  return tinycolor(color).setAlpha(opacity).toRgbString();
+}
