@@ -1,3 +1,6 @@
+import type {KpArchive} from 'domain/history/kpArchive';
+
 export interface KpArchiveAdapters {
-  kpArchive?: never;
+  /** Returns the archive as of the day of the build. */
+  loadKpArchive: () => KpArchive;
 }

@@ -1,0 +1,34 @@
+import {range} from 'd3-array';
+
+import type {NamedLocation} from 'domain/location';
+import {createNight, type Night} from 'domain/night';
+import type {Interval} from 'domain/series';
+import {computeMoon, findDarkInterval, type Moon} from 'domain/sky';
+import {HOUR_MS} from 'utils/duration';
+import {addDaysToDate, type IsoDate} from 'utils/timeZone';
+
+export const MIN_NIGHT_COUNT = 1;
+export const MAX_NIGHT_COUNT = 14;
+
+export interface StayNight extends Night {
+  /** Null when it never gets dark. */
+  darkness: Interval | null;
+  darkHours: number;
+  /** The moon at midnight. */
+  moon: Moon;
+}
+
+function computeStayNight(location: NamedLocation, date: IsoDate): StayNight {
+  const night = createNight(date, location.timeZone);
+  const darkness = findDarkInterval(location, night);
+  return {
+    ...night,
+    darkness,
+    darkHours: darkness ? (darkness.end - darkness.start) / HOUR_MS : 0,
+    moon: computeMoon(location, (night.start + night.end) / 2),
+  };
+}
+
+export function computeStayNights(location: NamedLocation, firstNightDate: IsoDate, nightCount: number): StayNight[] {
+  return range(nightCount).map(nightIndex => computeStayNight(location, addDaysToDate(firstNightDate, nightIndex)));
+}
