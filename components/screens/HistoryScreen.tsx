@@ -1,7 +1,96 @@
-import type {ReactNode} from 'react';
+import {type ComponentRef, type ReactNode, useMemo, useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
+import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
+import {ScrollContent} from 'components/content/ScrollContent';
+import {MonthCard} from 'components/history/MonthCard';
+import {MonthPicker} from 'components/history/MonthPicker';
+import {RecordStorms} from 'components/history/RecordStorms';
+import {StormTimeline} from 'components/history/StormTimeline';
+import {YearCard} from 'components/history/YearCard';
+import {CaptionText} from 'components/text';
+import {describeArchiveEnd, SAMPLE_ARCHIVE_NOTICE} from 'content/history';
+import {type CalendarMonth, clampMonth, getUtcMonth, summarizeYear} from 'domain/history/calendar';
+import {getUtcDate} from 'domain/history/kpArchive';
+import {buildTimeline, findRecordStorms} from 'domain/history/storms';
+import {useConditions} from 'hooks/useConditions';
+import {useFeedStatus} from 'hooks/useFeedStatus';
+import {useKpArchive} from 'hooks/useKpArchive';
+import {useStormEvents} from 'hooks/useStormEvents';
 
 export function HistoryScreen(): ReactNode {
-  return <Screen title="History">{null}</Screen>;
+  const {location, conditions} = useConditions();
+  const {visibleKp} = conditions.observer;
+  const today = getUtcDate(conditions.time);
+  const lastMonth = getUtcMonth(conditions.time);
+  const [month, setMonth] = useState(lastMonth);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isMotionReduced = useReducedMotion();
+
+  const {archive, recentDaysQuery} = useKpArchive();
+  const archiveStatus = useFeedStatus([recentDaysQuery]);
+  const {events, status: eventsStatus} = useStormEvents(month, today);
+  const summary = useMemo(
+    () => summarizeYear(archive, month.year, visibleKp, today),
+    [archive, month.year, visibleKp, today],
+  );
+  const recordStorms = useMemo(() => findRecordStorms(archive), [archive]);
+  const dailyKp = summary.months[month.monthIndex];
+  const isOutdated = month.year === lastMonth.year && (archiveStatus.isOffline || archiveStatus.hasEveryFeedFailed);
+
+  function handleMonthSelect(selectedMonth: CalendarMonth): void {
+    setMonth(clampMonth(selectedMonth, lastMonth));
+  }
+
+  function handleRecordSelect(selectedMonth: CalendarMonth): void {
+    handleMonthSelect(selectedMonth);
+    scrollRef.current?.scrollTo({y: 0, animated: !isMotionReduced});
+  }
+
+  function handleRefresh(): Promise<unknown> {
+    return Promise.all([archiveStatus.refreshFeeds(), eventsStatus.refreshFeeds()]);
+  }
+
+  return (
+    <Screen
+      title="History"
+      headerAccessory={<MonthPicker month={month} lastMonth={lastMonth} onSelectMonth={handleMonthSelect} />}>
+      <ScrollContent ref={scrollRef} onRefresh={handleRefresh} testID="history-screen">
+        {archive.isSample && <Notice icon="flask-outline" message={SAMPLE_ARCHIVE_NOTICE} />}
+        {isOutdated && (
+          <Notice
+            icon={archiveStatus.isOffline ? 'cloud-offline-outline' : 'warning-outline'}
+            message={describeArchiveEnd(archive, archiveStatus.isOffline)}
+            action={{label: 'Retry', onPress: handleRefresh}}
+          />
+        )}
+        <YearCard
+          summary={summary}
+          selectedMonth={month}
+          locationName={location.name}
+          visibleKp={visibleKp}
+          onSelectMonth={handleMonthSelect}
+        />
+        <MonthCard
+          month={month}
+          lastMonth={lastMonth}
+          dailyKp={dailyKp}
+          visibleKp={visibleKp}
+          onSelectMonth={handleMonthSelect}
+        />
+        <StormTimeline
+          year={month.year}
+          entries={buildTimeline(archive, month, events)}
+          hasMeasuredDays={dailyKp.some(kp => kp !== null)}
+          status={eventsStatus}
+        />
+        <RecordStorms storms={recordStorms} onSelectMonth={handleRecordSelect} />
+        {!archive.isSample && (
+          <CaptionText>Kp record: GFZ Helmholtz Centre for Geosciences, CC BY 4.0. Recent days: NOAA.</CaptionText>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,4 +1,5 @@
 import {range} from 'd3-array';
+import {getTimes} from 'suncalc';
 
 import type {NamedLocation} from 'domain/location';
 import {createNight, type Night} from 'domain/night';
@@ -7,13 +8,13 @@ import {computeMoon, findDarkInterval, type Moon} from 'domain/sky';
 import {HOUR_MS} from 'utils/duration';
 import {addDaysToDate, type IsoDate} from 'utils/timeZone';
 
-export const MIN_NIGHT_COUNT = 1;
-export const MAX_NIGHT_COUNT = 14;
-
 export interface StayNight extends Night {
   /** Null when it never gets dark. */
   darkness: Interval | null;
   darkHours: number;
+  isMidnightSun: boolean;
+  /** The sun does not rise. Most of the Arctic still has twilight around noon. */
+  isPolarNight: boolean;
   /** The moon at midnight. */
   moon: Moon;
 }
@@ -21,10 +22,13 @@ export interface StayNight extends Night {
 function computeStayNight(location: NamedLocation, date: IsoDate): StayNight {
   const night = createNight(date, location.timeZone);
   const darkness = findDarkInterval(location, night);
+  const {alwaysUp = false, alwaysDown = false} = getTimes(new Date(night.start), location.lat, location.lon);
   return {
     ...night,
     darkness,
     darkHours: darkness ? (darkness.end - darkness.start) / HOUR_MS : 0,
+    isMidnightSun: alwaysUp,
+    isPolarNight: alwaysDown,
     moon: computeMoon(location, (night.start + night.end) / 2),
   };
 }

@@ -1,0 +1,73 @@
+import type {ReactNode} from 'react';
+import Svg from 'react-native-svg';
+
+import {Card} from 'components/content/Card';
+import {RoundButton} from 'components/content/RoundButton';
+import {Column, MeasuredWidth, Row} from 'components/core';
+import {MonthChart, VisibleKpLine} from 'components/history/MonthChart';
+import {BodyText, CaptionText} from 'components/text';
+import {describeMonthPeak, formatCount, formatMonth} from 'content/history';
+import {
+  addMonths,
+  type CalendarMonth,
+  countDaysAtKp,
+  type DailyKp,
+  FIRST_MONTH,
+  isMonthBefore,
+} from 'domain/history/calendar';
+
+interface MonthCardProps {
+  month: CalendarMonth;
+  lastMonth: CalendarMonth;
+  dailyKp: DailyKp;
+  visibleKp: number | null;
+  onSelectMonth: (month: CalendarMonth) => void;
+}
+
+export function MonthCard({month, lastMonth, dailyKp, visibleKp, onSelectMonth}: MonthCardProps): ReactNode {
+  const title = formatMonth(month);
+
+  function handlePrevious(): void {
+    onSelectMonth(addMonths(month, -1));
+  }
+
+  function handleNext(): void {
+    onSelectMonth(addMonths(month, 1));
+  }
+
+  return (
+    <Card gap={8} style={{paddingTop: 10}}>
+      <Row style={{marginHorizontal: -12}}>
+        <RoundButton
+          icon="chevron-back"
+          label="Previous month"
+          isDisabled={!isMonthBefore(FIRST_MONTH, month)}
+          onPress={handlePrevious}
+        />
+        <Column flex={1}>
+          <BodyText role="heading" weight="bold" align="center">
+            {title}
+          </BodyText>
+          <CaptionText align="center">{describeMonthPeak(month, dailyKp)}</CaptionText>
+        </Column>
+        <RoundButton
+          icon="chevron-forward"
+          label="Next month"
+          isDisabled={!isMonthBefore(month, lastMonth)}
+          onPress={handleNext}
+        />
+      </Row>
+      <MeasuredWidth>
+        {width => <MonthChart key={title} month={month} dailyKp={dailyKp} visibleKp={visibleKp} width={width} />}
+      </MeasuredWidth>
+      {visibleKp !== null && dailyKp.some(kp => kp !== null) && (
+        <Row gap={6}>
+          <Svg width={18} height={4}>
+            <VisibleKpLine x1={0} x2={18} y={2} />
+          </Svg>
+          <CaptionText>{`Visible here, reached on ${formatCount(countDaysAtKp(dailyKp, visibleKp), 'day')}`}</CaptionText>
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {Pressable} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ActionButton} from 'components/content/ActionButton';
+import {Notice} from 'components/content/Notice';
+import {ScrollContent} from 'components/content/ScrollContent';
+import {Column, Separator} from 'components/core';
+import {type Trip, TripPlanner} from 'components/planning/TripPlanner';
+import type {NamedLocation} from 'domain/location';
+import {createSchedule} from 'domain/planning/schedule';
+import {useNow} from 'hooks/useNow';
+import type {RootNavigation} from 'routes';
+import {GAP, SCREEN_MARGIN} from 'theme/layout';
+
+const EXAMPLE_LOCATION: NamedLocation = {
+  name: 'Tromsø',
+  region: 'Troms, Norway',
+  lat: 69.65,
+  lon: 18.96,
+  timeZone: 'Europe/Oslo',
+  distantTown: null,
+};
+const EXAMPLE_MONTH_AND_DAY = '03-06';
+
+/** A stay in the coming March, so that the example has dark nights in any season. */
+function createExampleTrip(currentTime: number): Trip {
+  const currentYear = new Date(currentTime).getUTCFullYear();
+  const year = currentTime < Date.parse(`${currentYear}-${EXAMPLE_MONTH_AND_DAY}`) ? currentYear : currentYear + 1;
+  return {location: EXAMPLE_LOCATION, schedule: {...createSchedule(`${year}-${EXAMPLE_MONTH_AND_DAY}`), nightIndex: 2}};
+}
+
+/** The real planner with an example trip. A tap anywhere on it opens Paywall. */
+export function PlanningPreview(): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const insets = useSafeAreaInsets();
+  const exampleTrip = createExampleTrip(useNow());
+
+  function handleUnlock(): void {
+    navigation.navigate('paywall');
+  }
+
+  return (
+    <>
+      <ScrollContent contentContainerStyle={{paddingBottom: GAP}}>
+        <Notice
+          icon="sparkles"
+          iconColor="pro"
+          message="This is an example trip. Pro plans any place and date, with the odds since 1932."
+        />
+        <Pressable
+          role="button"
+          aria-label="Example plan for Tromsø in March"
+          accessibilityHint="Shows what Pro includes"
+          onPress={handleUnlock}>
+          <Column aria-hidden gap={GAP} style={{pointerEvents: 'none'}}>
+            <TripPlanner initialTrip={exampleTrip} />
+          </Column>
+        </Pressable>
+      </ScrollContent>
+      <Separator />
+      <Column
+        background="surface.tabBar"
+        paddingHorizontal={SCREEN_MARGIN}
+        style={{paddingTop: GAP, paddingBottom: Math.max(GAP, insets.bottom)}}>
+        <ActionButton icon="lock-open-outline" label="Plan your trip with Pro" onPress={handleUnlock} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import {maxIndex} from 'd3-array';
+
+import {formatKp, formatThresholdKp} from 'content/format';
+import type {Readout} from 'content/readout';
+import {STORM_LEVEL_NAMES} from 'content/stormLevels';
+import {type CalendarMonth, type DailyKp, getMonthDate, type YearSummary} from 'domain/history/calendar';
+import {getDayDate, type KpArchive} from 'domain/history/kpArchive';
+import type {StormEvent, TimelineEntry} from 'domain/history/storms';
+import {computeGLevel} from 'domain/kp';
+import {HOUR_MS} from 'utils/duration';
+import {formatIsoDate, type IsoDate} from 'utils/timeZone';
+
+export const SAMPLE_ARCHIVE_NOTICE = 'Sample data. Past Kp values are generated, not measured.';
+
+/** "1 day" or "2 days" */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Takes a date-fns pattern. The default gives "May 2024". */
+export function formatMonth(month: CalendarMonth, pattern = 'MMMM yyyy'): string {
+  return formatIsoDate(getMonthDate(month, 1), pattern);
+}
+
+export function describeArchiveEnd({days}: KpArchive, isOffline: boolean): string {
+  const endDate = formatIsoDate(getDayDate(days.length - 1), 'd\u00a0MMM\u00a0yyyy');
+  return `${isOffline ? 'Offline' : 'Could not update'}. Kp is shown up to ${endDate}.`;
+}
+
+export function composeYearTitle({year, measuredDayCount, stormDayCount}: YearSummary): string {
+  if (measuredDayCount === 0) {
+    return `No data for ${year} yet`;
+  }
+  return `${stormDayCount === 0 ? 'No storm days' : formatCount(stormDayCount, 'storm day')} in ${year}`;
+}
+
+export function describeVisibleDays(summary: YearSummary, locationName: string, visibleKp: number | null): string {
+  const {visibleDayCount, measuredDayCount} = summary;
+  if (visibleKp === null || visibleDayCount === null) {
+    return `${locationName}: too far from the poles for aurora at any Kp.`;
+  }
+  const threshold = `${locationName} needs about Kp\u00a0${formatThresholdKp(visibleKp)}.`;
+  if (measuredDayCount === 0) {
+    return threshold;
+  }
+  return visibleDayCount === 0
+    ? `${threshold} No day reached that.`
+    : `${threshold} That was reached on ${formatCount(visibleDayCount, 'day')}.`;
+}
+
+export function describeMonthPeak(month: CalendarMonth, dailyKp: DailyKp): string {
+  const peakIndex = maxIndex(dailyKp, kp => kp);
+  if (peakIndex < 0) {
+    return 'No data for this month';
+  }
+  return `Peak Kp ${formatKp(dailyKp[peakIndex])} on ${formatIsoDate(getMonthDate(month, peakIndex + 1), 'd MMMM')}`;
+}
+
+export function describeStormLevel(peakKp: number | null): string {
+  const gLevel = peakKp === null ? 0 : computeGLevel(peakKp);
+  return gLevel === 0 ? 'Storm' : `${STORM_LEVEL_NAMES[gLevel]} storm`;
+}
+
+export function composeDayReadout(date: IsoDate, maxKp: number | null): Readout {
+  const label = formatIsoDate(date, 'EEE d MMM yyyy');
+  if (maxKp === null) {
+    return {label, value: 'No data'};
+  }
+  const stormLevel = computeGLevel(maxKp) > 0 ? ` · ${describeStormLevel(maxKp)}` : '';
+  return {label, value: `Kp ${formatKp(maxKp)}${stormLevel}`};
+}
+
+export function describeStormPeak({date, peakKp}: TimelineEntry): string {
+  return `${formatIsoDate(date, 'd MMM')}, peak Kp ${formatKp(peakKp)}`;
+}
+
+/** DONKI has no description field, so this is composed from the duration and the linked causes. */
+export function describeStormEvent({start, end, cmeCount, hasHighSpeedStream}: StormEvent): string {
+  const eruptions = cmeCount === 1 ? 'a solar eruption' : `${cmeCount} solar eruptions`;
+  const causes = [cmeCount > 0 && eruptions, hasHighSpeedStream && 'fast solar wind'].filter(Boolean);
+  const duration = `Lasted ${Math.round((end - start) / HOUR_MS)} hours`;
+  return causes.length > 0 ? `${duration}, driven by ${causes.join(' and ')}.` : `${duration}.`;
+}

@@ -1,0 +1,104 @@
+// These tests expect no particular odds, so that they pass with the generated archive and with the sample.
+import {expect, test} from 'e2e/fixtures';
+
+const PRO = {subscription: 'pro'};
+const STATES = [
+  {name: 'tonight', settings: {locale: 'imperial'}, expectedText: 'NOAA’s forecast for this time.'},
+  {name: 'southern', settings: {scenario: 'southernHemisphere'}, expectedText: 'Hobart, Australia'},
+  {name: 'offline', settings: {scenario: 'offline'}, expectedText: 'for this time, last updated'},
+  {name: 'offline-without-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'No forecast covers'},
+];
+
+async function pressButton(page, name, pressCount = 1) {
+  for (let pressIndex = 0; pressIndex < pressCount; pressIndex++) {
+    await page.getByRole('button', {name}).click();
+  }
+}
+
+async function chooseDestination(page, name) {
+  await pressButton(page, 'Destination');
+  await page.getByLabel('Town or city').fill(name);
+  await page.getByRole('dialog').getByRole('button', {name}).first().click();
+}
+
+test('Planning a stay in Tromsø @layout', async ({app, page}) => {
+  await app.openPath('/planning', PRO);
+  await chooseDestination(page, 'Tromsø');
+  await pressButton(page, 'Date and time');
+  await pressButton(page, 'Next month', 5);
+  await pressButton(page, 'Next day');
+  await pressButton(page, 'Done');
+  await app.saveScreenshot('planning');
+  await pressButton(page, 'Add a night', 9);
+  await page.getByRole('radio', {name: '8 March, 9.0 dark hours, new moon'}).click();
+  await app.scrollToEnd();
+  await app.saveScreenshot('planning-end');
+});
+
+test('Planning shows a free user a preview that leads to Paywall @layout', async ({app, page}) => {
+  await app.openPath('/planning');
+  await expect(page.getByText('This is an example trip')).toBeVisible();
+  await app.saveScreenshot('planning-preview');
+  await app.scrollToEnd();
+  await app.saveScreenshot('planning-preview-end');
+  await page.getByRole('button', {name: 'Example plan'}).click({position: {x: 60, y: 20}});
+  await expect(page).toHaveURL(/paywall/);
+});
+
+test('Planning offers the saved locations @layout', async ({app, page}) => {
+  await app.openPath('/planning', PRO);
+  await pressButton(page, 'Destination');
+  await expect(page.getByText('Your locations')).toBeVisible();
+  await app.saveScreenshot('planning-destination');
+});
+
+test('Planning moves the destination to a tap on the map', async ({app, page}) => {
+  await app.openPath('/planning', PRO);
+  await page
+    .getByTestId('planning-screen')
+    .getByTestId('polar-map')
+    .click({position: {x: 110, y: 60}});
+  await expect(page.getByRole('button', {name: /^Destination: .*Canada$/})).toBeVisible();
+  await app.saveScreenshot('planning-map-tap');
+});
+
+test('Planning follows the slider', async ({app, page}) => {
+  await app.openPath('/planning', PRO);
+  await page.getByLabel('Simulated Kp').click({position: {x: 12, y: 22}});
+  await expect(page.getByRole('button', {name: 'Use forecast'})).toBeVisible();
+  await app.saveScreenshot('planning-own-kp');
+});
+
+test('Planning in the polar night', async ({app, page}) => {
+  await app.openPath('/planning', PRO);
+  await chooseDestination(page, 'Longyearbyen');
+  await pressButton(page, 'Date and time');
+  await pressButton(page, 'Next month', 2);
+  await pressButton(page, 'Done');
+  await expect(page.getByText('Polar night')).toBeVisible();
+  await app.scrollToEnd();
+  await app.saveScreenshot('planning-polar-night');
+});
+
+test('Planning under the midnight sun', async ({app, page}) => {
+  await app.openPath('/planning', {...PRO, scenario: 'polarSummer'});
+  await expect(page.getByText('Midnight sun')).toBeVisible();
+  await app.scrollToEnd();
+  await app.saveScreenshot('planning-midnight-sun');
+});
+
+test('Planning beyond the reach of the aurora', async ({app, page}) => {
+  await app.openPath('/planning', PRO);
+  await chooseDestination(page, 'Miami');
+  await expect(page.getByText('Too far from the aurora')).toBeVisible();
+  await app.scrollToEnd();
+  await app.saveScreenshot('planning-no-threshold');
+});
+
+for (const {name, settings, expectedText} of STATES) {
+  test(`Planning: ${name}`, async ({app, page}) => {
+    await app.openPath('/planning', {...PRO, ...settings});
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await app.saveScreenshot(`planning-${name}`);
+  });
+}
