@@ -36,7 +36,7 @@ export interface ViewingWindow extends Interval {
 export interface NightOutlook extends Night {
   darkness: Interval | null;
   hours: OutlookHour[];
-  /** The best verdict. Null when it is dark and no Kp forecast covers the night. */
+  /** The best verdict. Null when the Kp forecast covers too little of the night. */
   verdict: Verdict | null;
   /** Null unless the verdict is at least Possible. */
   bestWindow: ViewingWindow | null;
@@ -81,6 +81,13 @@ function findBestVerdict(hours: OutlookHour[]): Verdict | null {
   return greatest(hours, hour => getVerdictRank(hour.verdict))?.verdict ?? null;
 }
 
+/** A few quiet hours say nothing about a night of which most has no forecast. */
+function findNightVerdict(hours: OutlookHour[]): Verdict | null {
+  const verdict = findBestVerdict(hours) ?? 'None';
+  const unknownHourCount = hours.filter(hour => hour.verdict === null).length;
+  return verdict === 'None' && unknownHourCount > hours.length / 2 ? null : verdict;
+}
+
 function computeMeanCloud(hours: OutlookHour[]): number | null {
   return mean(hours, hour => hour.cloudTotal) ?? null;
 }
@@ -119,7 +126,7 @@ export function computeNightOutlook(conditions: Conditions, night: Night): Night
     ...night,
     darkness,
     hours,
-    verdict: remainingHours.length > 0 ? findBestVerdict(remainingHours) : 'None',
+    verdict: findNightVerdict(remainingHours),
     bestWindow: darkness && findBestWindow(remainingHours, darkness),
     peakKp: max(remainingHours, hour => hour.kp) ?? null,
     meanCloud: computeMeanCloud(remainingHours),
