@@ -6,9 +6,13 @@ const OFFERINGS: Offering[] = [
   {id: 'pro.annual', period: 'annual', price: 19.99, currencyCode: 'USD'},
   {id: 'pro.monthly', period: 'monthly', price: 2.99, currencyCode: 'USD'},
 ];
+const PERIOD_DURATIONS_MS = {annual: 365 * DAY_MS, monthly: 30 * DAY_MS};
+const EXPIRED_FOR_MS = 2 * DAY_MS;
 
 /** Behaves as the `billing` and `subscription` developer options say. */
 export class FakeBilling implements BillingService {
+  private period: Offering['period'] = 'monthly';
+
   constructor(private readonly devState: DevState) {}
 
   async getOfferings(): Promise<Offering[]> {
@@ -25,9 +29,11 @@ export class FakeBilling implements BillingService {
     if (billing === 'pending' || billing === 'cancelled') {
       return {status: billing};
     }
-    if (billing === 'fails' || !OFFERINGS.some(({id}) => id === offeringId)) {
+    const offering = OFFERINGS.find(({id}) => id === offeringId);
+    if (billing === 'fails' || offering === undefined) {
       throw new Error(`purchase of offeringId ${offeringId} failed`);
     }
+    this.period = offering.period;
     this.devState.updateSettings({subscription: 'pro'});
     return {status: 'purchased', entitlement: await this.getEntitlement()};
   }
@@ -45,8 +51,10 @@ export class FakeBilling implements BillingService {
     if (subscription === 'free') {
       return {pro: false, expiresAt: null};
     }
-    const isActive = subscription === 'pro';
-    return {pro: isActive, expiresAt: this.devState.clock.getTime() + (isActive ? 30 : -2) * DAY_MS};
+    const time = this.devState.clock.getTime();
+    return subscription === 'pro'
+      ? {pro: true, expiresAt: time + PERIOD_DURATIONS_MS[this.period]}
+      : {pro: false, expiresAt: time - EXPIRED_FOR_MS};
   }
 
   private connectToStore(): Promise<void> {

@@ -1,4 +1,5 @@
 import {findSelectedLocation, type NamedLocation, type SavedLocation} from 'domain/location';
+import {canDeleteLocation} from 'domain/savedLocations';
 import {useSaveAction} from 'hooks/useSaveAction';
 import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';
@@ -14,6 +15,7 @@ interface LocationsHandle {
   addLocation: (location: NamedLocation) => Promise<boolean>;
   selectLocation: (id: string) => Promise<boolean>;
   renameLocation: (id: string, name: string) => Promise<boolean>;
+  /** Never deletes the last location. */
   deleteLocation: (id: string) => Promise<boolean>;
 }
 
@@ -28,6 +30,6 @@ export function useLocations(): LocationsHandle {
     addLocation: location => awaitSave(addLocation(services, location)),
     selectLocation: id => awaitSave(selectLocation(services, id)),
     renameLocation: (id, name) => updateValue(all => all.map(entry => (entry.id === id ? {...entry, name} : entry))),
-    deleteLocation: id => updateValue(all => all.filter(entry => entry.id !== id)),
+    deleteLocation: id => updateValue(all => (canDeleteLocation(all) ? all.filter(entry => entry.id !== id) : all)),
   };
 }

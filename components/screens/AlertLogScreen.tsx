@@ -1,7 +1,46 @@
 import type {ReactNode} from 'react';
 
+import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Screen} from 'components/content/Screen';
+import {AlertEventRow} from 'components/logs/AlertEventRow';
+import {LogList} from 'components/logs/LogList';
+import {CloudCredit} from 'components/settings/CloudCredit';
+import {ALERT_LOG_EXPLANATION, describeAlertReadings} from 'content/logs';
+import type {AlertEvent} from 'domain/alerts/event';
+import {useFormatter} from 'hooks/useFormatter';
+import type {RootScreenProps} from 'routes';
+import {ALERT_LOG_STORE} from 'storage/alertLog';
 
-export function AlertLogScreen(): ReactNode {
-  return <Screen title="AlertLog">{null}</Screen>;
+function getEventTime(event: AlertEvent): number {
+  return event.firedAt;
+}
+
+export function AlertLogScreen({navigation}: RootScreenProps<'alertLog'>): ReactNode {
+  const {formatTime} = useFormatter();
+
+  function handleForecastPress(): void {
+    navigation.navigate('forecast');
+  }
+
+  function renderEvent(event: AlertEvent): ReactNode {
+    const subtitle = `${formatTime(event.firedAt)} · ${event.locationName} · ${describeAlertReadings(event)}`;
+    return <AlertEventRow event={event} subtitle={subtitle} />;
+  }
+
+  return (
+    <Screen title="Alert log" headerAccessory={<ExplanationButton explanation={ALERT_LOG_EXPLANATION} />}>
+      <LogList
+        store={ALERT_LOG_STORE}
+        header={<CloudCredit />}
+        getTime={getEventTime}
+        renderRow={renderEvent}
+        emptyState={{
+          icon: 'notifications-outline',
+          title: 'No alerts yet',
+          message: 'Every alert is listed here, including those that cloud held back.',
+          action: {label: 'See the forecast', onPress: handleForecastPress},
+        }}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,85 @@
 import type {ReactNode} from 'react';
 
+import {ActionButton} from 'components/content/ActionButton';
+import {FeedNotice} from 'components/content/FeedNotice';
+import {ListSection} from 'components/content/ListSection';
 import {Screen} from 'components/content/Screen';
+import {ScrollContent} from 'components/content/ScrollContent';
+import {TextButton} from 'components/content/TextButton';
+import {Column, Row} from 'components/core';
+import {EditableLocationRow} from 'components/savedLocations/EditableLocationRow';
+import {LocateButton} from 'components/savedLocations/LocateButton';
+import {LocationCard} from 'components/savedLocations/LocationCard';
+import {CloudCredit} from 'components/settings/CloudCredit';
+import {CaptionText, SecondaryText} from 'components/text';
+import {MAX_SAVED_LOCATION_COUNT, type SavedLocation} from 'domain/location';
+import {canDeleteLocation, countFixedLocations} from 'domain/savedLocations';
+import {useCloseScreen} from 'hooks/useCloseScreen';
+import {useConditions, useConditionsQueries} from 'hooks/useConditions';
+import {useDisclosure} from 'hooks/useDisclosure';
+import {useFeedStatus} from 'hooks/useFeedStatus';
+import {useLocations} from 'hooks/useLocations';
+import {useSavedLocationFeeds} from 'hooks/useSavedLocationFeeds';
+import type {RootScreenProps} from 'routes';
 
-export function LocationsScreen(): ReactNode {
-  return <Screen title="Locations">{null}</Screen>;
+const LAST_LOCATION_NOTE = 'Alerts need a place to watch. Add another before you delete this one.';
+
+export function LocationsScreen({navigation}: RootScreenProps<'locations'>): ReactNode {
+  const {locations, selectLocation} = useLocations();
+  const {location: selectedLocation, conditions} = useConditions();
+  const status = useFeedStatus(Object.values(useConditionsQueries()));
+  const [isEditing, startEditing, stopEditing] = useDisclosure();
+  const closeScreen = useCloseScreen();
+  useSavedLocationFeeds(locations, conditions.time, status.isOffline);
+
+  async function handleSelect(location: SavedLocation): Promise<void> {
+    if (await selectLocation(location.id)) {
+      closeScreen();
+    }
+  }
+
+  function handleAdd(): void {
+    stopEditing();
+    navigation.navigate('addLocation');
+  }
+
+  return (
+    <Screen
+      title="Locations"
+      headerAccessory={
+        <TextButton label={isEditing ? 'Done' : 'Edit'} onPress={isEditing ? stopEditing : startEditing} />
+      }>
+      <ScrollContent>
+        <SecondaryText>
+          Alerts and forecasts follow the place you choose. Save a few to see where the sky is clear.
+        </SecondaryText>
+        <FeedNotice status={status} />
+        {isEditing ? (
+          <ListSection footer={canDeleteLocation(locations) ? undefined : LAST_LOCATION_NOTE}>
+            {locations.map(location => (
+              <EditableLocationRow key={location.id} location={location} />
+            ))}
+          </ListSection>
+        ) : (
+          <Column role="radiogroup" aria-label="Watched location" gap={8}>
+            {locations.map(location => (
+              <LocationCard
+                key={location.id}
+                location={location}
+                isSelected={location.id === selectedLocation.id}
+                isOffline={status.isOffline}
+                onSelect={handleSelect}
+              />
+            ))}
+          </Column>
+        )}
+        <Row justify="space-between" gap={4} wrap style={{paddingBottom: 4}}>
+          <CloudCredit />
+          <CaptionText>{`${countFixedLocations(locations)} of ${MAX_SAVED_LOCATION_COUNT} saved`}</CaptionText>
+        </Row>
+        <ActionButton icon="add" label="Add a place" onPress={handleAdd} />
+        {!locations.some(location => location.isCurrent) && <LocateButton />}
+      </ScrollContent>
+    </Screen>
+  );
 }

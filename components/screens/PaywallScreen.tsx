@@ -1,7 +1,64 @@
 import type {ReactNode} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Screen} from 'components/content/Screen';
+import {FullBleedScroll} from 'components/content/FullBleedScroll';
+import {RoundButton} from 'components/content/RoundButton';
+import {ToastOutlet} from 'components/content/ToastOutlet';
+import {Column} from 'components/core';
+import {ActiveSubscription} from 'components/paywall/ActiveSubscription';
+import {PaywallFooter} from 'components/paywall/PaywallFooter';
+import {ProBenefits} from 'components/paywall/ProBenefits';
+import {PurchaseSection} from 'components/paywall/PurchaseSection';
+import {Sky} from 'components/sky/Sky';
+import {DisplayText} from 'components/text';
+import {useCloseScreen} from 'hooks/useCloseScreen';
+import {useIsPro} from 'hooks/useIsPro';
+import {usePurchase} from 'hooks/usePurchase';
+import {useShowToast} from 'hooks/useToast';
+import {applyAlpha} from 'theme/colors';
+import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from 'theme/layout';
+
+const SKY_HEIGHT = 170;
+/** The title starts this far above the lower edge of the sky, in front of the ridges. */
+const TITLE_OVERLAP = 50;
+const CLOSE_BACKDROP_COLOR = applyAlpha('background', 0.6);
 
 export function PaywallScreen(): ReactNode {
-  return <Screen title="Paywall">{null}</Screen>;
+  const insets = useSafeAreaInsets();
+  const isPro = useIsPro();
+  const closeScreen = useCloseScreen();
+  const showToast = useShowToast();
+
+  function handleUnlock(): void {
+    closeScreen();
+    showToast({kind: 'success', message: 'Pro is unlocked. Clear skies!'});
+  }
+
+  const purchase = usePurchase(handleUnlock);
+  return (
+    <Column flex={1}>
+      <FullBleedScroll alwaysBounceVertical={false}>
+        <Sky
+          height={insets.top + SKY_HEIGHT}
+          verdict="Visible"
+          style={{marginHorizontal: -SCREEN_MARGIN, marginBottom: -TITLE_OVERLAP}}
+        />
+        <DisplayText role="heading">Aurora Alert Pro</DisplayText>
+        <ProBenefits />
+        {isPro ? <ActiveSubscription /> : <PurchaseSection purchase={purchase} />}
+        <PaywallFooter />
+      </FullBleedScroll>
+      <Column
+        radius={MIN_TOUCH_SIZE / 2}
+        style={{
+          position: 'absolute',
+          top: insets.top + 8,
+          right: SCREEN_MARGIN,
+          backgroundColor: CLOSE_BACKDROP_COLOR,
+        }}>
+        <RoundButton isFilled icon="close" label="Close" onPress={closeScreen} />
+      </Column>
+      <ToastOutlet />
+    </Column>
+  );
 }

@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+
+import {Column, Row, TouchTarget} from 'components/core';
+import {RED_TEXT} from 'components/nightWatch/textStyles';
+import {SecondaryText} from 'components/text';
+import {BACKGROUND_BLOCKERS} from 'domain/alertBlockers';
+import {useAlertStatus} from 'hooks/useAlertStatus';
+import {useFormatter} from 'hooks/useFormatter';
+import {useStore} from 'hooks/useStore';
+import {CHECK_HISTORY_STORE} from 'storage/alertLog';
+import {CARD_PADDING, CONTROL_RADIUS, GAP} from 'theme/layout';
+import {NIGHT_WATCH_COLORS} from 'theme/nightWatch';
+
+/** The time of the last check, and anything that would keep an alert from waking the user. */
+export function WatchStatus(): ReactNode {
+  const {formatRecentTime} = useFormatter();
+  const lastCheck = useStore(CHECK_HISTORY_STORE).value.at(0);
+  const notices = useAlertStatus().notices.filter(({blocker}) => !BACKGROUND_BLOCKERS.includes(blocker));
+  const lastCheckText = lastCheck ? ` · last ${formatRecentTime(lastCheck.ranAt)}` : '';
+  return (
+    <Column gap={GAP}>
+      {notices.map(({blocker, message, remedy}) => (
+        <Row
+          key={blocker}
+          gap={GAP}
+          radius={CONTROL_RADIUS}
+          paddingHorizontal={CARD_PADDING}
+          paddingVertical={8}
+          style={{borderWidth: 1, borderColor: NIGHT_WATCH_COLORS.mutedText}}>
+          <SecondaryText style={[RED_TEXT.primary, {flex: 1}]}>{message}</SecondaryText>
+          <TouchTarget onPress={remedy.onPress}>
+            <SecondaryText weight="bold" isCompact style={[RED_TEXT.primary, {textDecorationLine: 'underline'}]}>
+              {remedy.label}
+            </SecondaryText>
+          </TouchTarget>
+        </Row>
+      ))}
+      <SecondaryText align="center" style={RED_TEXT.muted}>
+        {`Checking every minute${lastCheckText}\nLeave this open, plugged in, with sound on.`}
+      </SecondaryText>
+    </Column>
+  );
+}

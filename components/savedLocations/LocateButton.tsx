@@ -1,0 +1,28 @@
+import {type ReactNode, useState} from 'react';
+
+import {ActionButton} from 'components/content/ActionButton';
+import {LocateFailureNotice} from 'components/location/LocateFailureNotice';
+import {type LocateResult, useLocateDevice} from 'hooks/useLocateDevice';
+
+/** Adds and selects the entry that follows the device. */
+export function LocateButton(): ReactNode {
+  const {isLocating, locateDevice} = useLocateDevice();
+  const [result, setResult] = useState<LocateResult | null>(null);
+
+  async function handlePress(): Promise<void> {
+    setResult(await locateDevice());
+  }
+
+  return (
+    <>
+      <ActionButton
+        variant="secondary"
+        icon="navigate"
+        label="Use my location"
+        onPress={handlePress}
+        isBusy={isLocating}
+      />
+      {(result === 'denied' || result === 'unavailable') && <LocateFailureNotice reason={result} />}
+    </>
+  );
+}

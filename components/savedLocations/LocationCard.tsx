@@ -1,0 +1,82 @@
+import {type ReactNode, useMemo} from 'react';
+
+import {Card} from 'components/content/Card';
+import {VisibilityBadge} from 'components/content/VisibilityBadge';
+import {Column, Icon, Row, TouchTarget} from 'components/core';
+import {LocationSummary} from 'components/savedLocations/LocationSummary';
+import {SecondaryText} from 'components/text';
+import {formatPercent} from 'content/format';
+import {describeCloud} from 'content/sky';
+import {computeLiveVisibility} from 'domain/conditions';
+import type {SavedLocation} from 'domain/location';
+import {getObserver} from 'domain/observer';
+import {useConditions} from 'hooks/useConditions';
+import {useCachedCloud} from 'hooks/useSavedLocationFeeds';
+import {PALETTE} from 'theme/colors';
+import {GAP} from 'theme/layout';
+
+const METER_WIDTH = 44;
+const METER_HEIGHT = 6;
+
+interface CloudMeterProps {
+  cloudTotal: number | null;
+  isStale: boolean;
+}
+
+interface LocationCardProps {
+  location: SavedLocation;
+  isSelected: boolean;
+  isOffline: boolean;
+  onSelect: (location: SavedLocation) => unknown;
+}
+
+function CloudMeter({cloudTotal, isStale}: CloudMeterProps): ReactNode {
+  const interpretation = cloudTotal === null ? '' : ` · ${describeCloud(cloudTotal)}`;
+  return (
+    <Row gap={8}>
+      <Column background="divider" radius={METER_HEIGHT} style={{width: METER_WIDTH, overflow: 'hidden'}}>
+        <Column
+          background={isStale ? 'text.stale' : 'cloud'}
+          style={{height: METER_HEIGHT, width: `${cloudTotal ?? 0}%`}}
+        />
+      </Column>
+      <SecondaryText
+        color={isStale ? 'text.stale' : 'text'}>{`Cloud ${formatPercent(cloudTotal)}${interpretation}`}</SecondaryText>
+    </Row>
+  );
+}
+
+/** A selectable location with its current verdict and cloud cover. */
+export function LocationCard({location, isSelected, isOffline, onSelect}: LocationCardProps): ReactNode {
+  const {conditions} = useConditions();
+  const visibility = useMemo(() => computeLiveVisibility(conditions, getObserver(location)), [conditions, location]);
+  const cloud = useCachedCloud(location, conditions.time);
+
+  function handlePress(): void {
+    onSelect(location);
+  }
+
+  return (
+    <TouchTarget role="radio" aria-checked={isSelected} onPress={handlePress}>
+      <Card padding={14} style={{borderWidth: 1, borderColor: isSelected ? PALETTE.accent : PALETTE.surface}}>
+        <Row gap={GAP} align="flex-start">
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={22}
+            color={isSelected ? 'accent' : 'text.stale'}
+          />
+          <Column flex={1} gap={8}>
+            <Row gap={8} align="flex-start">
+              <LocationSummary location={location} />
+              <VisibilityBadge visibility={visibility} isStale={isOffline} />
+            </Row>
+            <CloudMeter
+              cloudTotal={cloud?.value.cloudTotal ?? null}
+              isStale={isOffline || cloud === null || cloud.isStale}
+            />
+          </Column>
+        </Row>
+      </Card>
+    </TouchTarget>
+  );
+}

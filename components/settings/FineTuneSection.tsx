@@ -1,0 +1,46 @@
+import type {ReactNode} from 'react';
+
+import {Badge} from 'components/content/Badge';
+import {ListSection} from 'components/content/ListSection';
+import {SwitchField} from 'components/form/SwitchField';
+import {LinkRow} from 'components/settings/LinkRow';
+import {QuietHoursFields} from 'components/settings/QuietHoursFields';
+import {ThresholdFields} from 'components/settings/ThresholdFields';
+import {describeAutomaticThreshold, QUIET_HOURS_TEXT, STORM_MODE_TEXT} from 'content/settings';
+import {useConditions} from 'hooks/useConditions';
+import {useIsPro} from 'hooks/useIsPro';
+import type {SettingsControl} from 'hooks/useSettingsForm';
+import {useStore} from 'hooks/useStore';
+import {ENTITLEMENT_STORE} from 'storage/entitlement';
+
+const TITLE = 'Fine-tune';
+const LAPSE_NOTE = 'Pro has ended, so these are off. Your choices are kept and return when you renew.';
+
+interface FineTuneSectionProps {
+  control: SettingsControl;
+}
+
+/** The Pro settings. For a free user, each row leads to Paywall. */
+export function FineTuneSection({control}: FineTuneSectionProps): ReactNode {
+  const isPro = useIsPro();
+  const {expiresAt} = useStore(ENTITLEMENT_STORE).value;
+  const {visibleKp} = useConditions().conditions.observer;
+
+  if (isPro) {
+    return (
+      <ListSection title={TITLE}>
+        <ThresholdFields control={control} visibleKp={visibleKp} />
+        <SwitchField control={control} name="stormMode" {...STORM_MODE_TEXT} />
+        <QuietHoursFields control={control} />
+      </ListSection>
+    );
+  }
+  const thresholdText = {title: 'Threshold', subtitle: describeAutomaticThreshold(visibleKp)};
+  return (
+    <ListSection title={TITLE} footer={expiresAt === null ? undefined : LAPSE_NOTE}>
+      {[thresholdText, STORM_MODE_TEXT, QUIET_HOURS_TEXT].map(text => (
+        <LinkRow key={text.title} screen="paywall" {...text} accessory={<Badge label="Pro" color="pro" />} />
+      ))}
+    </ListSection>
+  );
+}

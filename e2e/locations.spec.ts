@@ -1,0 +1,75 @@
+import {SAMPLE_LOCATIONS} from 'dev/scenarios';
+import {MAX_SAVED_LOCATION_COUNT} from 'domain/location';
+import {expect, test} from 'e2e/fixtures';
+import {seedStores} from 'e2e/seedStores';
+import {createSavedLocation, createSavedLocations} from 'tests/sampleEntries';
+
+const {duluth, edinburgh, hobart} = SAMPLE_LOCATIONS;
+const LOCATIONS = [
+  createSavedLocation(duluth, {name: 'Thompson', region: 'Manitoba, Canada', lat: 55.74, lon: -97.86}),
+  createSavedLocation(duluth, {
+    name: 'The gravel pull-off past the second bridge on Gunflint Trail',
+    lat: 48.05,
+    lon: -90.5,
+    distantTown: {name: 'Grand Marais', distanceKm: 36},
+  }),
+  createSavedLocation(edinburgh),
+  createSavedLocation(hobart),
+];
+
+test('Locations: compare, rename and delete @layout', async ({app, page}) => {
+  await seedStores(page, {locations: LOCATIONS});
+  await app.openPath('/locations');
+  await expect(page.getByRole('radio', {name: /Hobart.*Cloud \d+%/})).toBeVisible();
+  await app.saveScreenshot('locations');
+  await page.getByRole('button', {name: 'Edit'}).click();
+  await app.saveScreenshot('locations-edit');
+
+  await page.getByRole('button', {name: 'Rename Thompson'}).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('A very long name '.repeat(4));
+  await expect(page.getByText('A name can have up to 60 characters.')).toBeVisible();
+  await app.saveScreenshot('locations-rename');
+  await page.getByRole('button', {name: 'Close'}).click();
+  await app.saveScreenshot('locations-discard');
+  await page.getByRole('button', {name: 'Discard'}).click();
+
+  await page.getByRole('button', {name: 'Delete Duluth'}).click();
+  await app.saveScreenshot('locations-delete');
+});
+
+test('Locations: denied location access', async ({app, page}) => {
+  await seedStores(page, {locations: LOCATIONS.slice(0, 1)});
+  await app.openPath('/locations', {locationPermission: 'denied'});
+  await page.getByRole('button', {name: 'Edit'}).click();
+  await page.getByRole('button', {name: 'Delete Duluth'}).click();
+  await page.getByRole('button', {name: 'Delete', exact: true}).click();
+  await page.getByRole('button', {name: 'Use my location'}).click();
+  await expect(page.getByText('Location access is off.')).toBeVisible();
+  await app.saveScreenshot('locations-denied');
+});
+
+test('Locations: offline', async ({app, page}) => {
+  await seedStores(page, {locations: LOCATIONS});
+  await app.openPath('/locations', {scenario: 'offline'});
+  await expect(page.getByRole('radio', {name: /Thompson.*Unknown/})).toBeVisible();
+  await app.saveScreenshot('locations-offline');
+});
+
+test('Locations: add one @layout', async ({app, page}) => {
+  await app.openPath('/locations');
+  await page.getByRole('button', {name: 'Add a place'}).click();
+  await page.getByRole('textbox', {name: 'Town or city'}).fill('Fairb');
+  await app.saveScreenshot('locations-add');
+  await page
+    .getByRole('button', {name: /^Fairbanks/})
+    .first()
+    .click();
+  await expect(page.getByRole('radio', {name: /Fairbanks/})).toBeChecked();
+});
+
+test('Locations: a full list', async ({app, page}) => {
+  await seedStores(page, {locations: createSavedLocations(MAX_SAVED_LOCATION_COUNT)});
+  await app.openPath('/add-location');
+  await expect(page.getByText('Your list is full')).toBeVisible();
+  await app.saveScreenshot('locations-full');
+});

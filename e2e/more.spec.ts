@@ -1,0 +1,19 @@
+import {expect, test} from 'e2e/fixtures';
+
+test('More leads to About and the licences @layout', async ({app, page}) => {
+  await app.openPath('/more');
+  await expect(page.getByText('Watching Duluth')).toBeVisible();
+  await app.saveScreenshot('more');
+
+  await page.getByRole('button', {name: 'About'}).click();
+  await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+  await app.saveScreenshot('about');
+  await app.scrollToEnd();
+  await app.saveScreenshot('about-end');
+
+  await page.getByRole('button', {name: 'Open-source licences'}).click();
+  await app.saveScreenshot('licenses');
+  await page.getByRole('button', {name: 'css-select'}).click();
+  await expect(page.getByText('Redistribution and use')).toBeVisible();
+  await app.saveScreenshot('licenses-text');
+});
