@@ -1,7 +1,52 @@
 import type {ReactNode} from 'react';
 
+import {MessageView} from 'components/content/MessageView';
 import {Screen} from 'components/content/Screen';
+import {ScrollContent} from 'components/content/ScrollContent';
+import {Skeleton} from 'components/content/Skeleton';
+import {ShotGrid} from 'components/shots/ShotGrid';
+import {useShotRecovery} from 'hooks/useShots';
+import {useStore} from 'hooks/useStore';
+import type {RootScreenProps} from 'routes';
+import {SHOTS_STORE} from 'storage/shots';
 
-export function ShotsScreen(): ReactNode {
-  return <Screen title="Shots">{null}</Screen>;
+export function ShotsScreen({navigation}: RootScreenProps<'shots'>): ReactNode {
+  const {status, value: shots, loadValue} = useStore(SHOTS_STORE);
+  useShotRecovery();
+
+  function handleOpenCamera(): void {
+    navigation.popTo('tabs', {screen: 'camera'});
+  }
+
+  if (shots.length > 0) {
+    return (
+      <Screen title="Shots">
+        <ShotGrid shots={shots} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Shots">
+      <ScrollContent>
+        {status === 'loading' && <Skeleton height={160} />}
+        {status === 'error' && (
+          <MessageView
+            icon="images-outline"
+            color="warning"
+            title="Could not open your shots"
+            message="Nothing was deleted. Check that your phone has free space."
+            action={{label: 'Try again', onPress: loadValue}}
+          />
+        )}
+        {status === 'ready' && (
+          <MessageView
+            icon="images-outline"
+            title="No shots yet"
+            message="Your photos appear here, each with its settings and the Kp at that moment."
+            action={{label: 'Open the camera', onPress: handleOpenCamera}}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+
+import {LabeledValue} from 'components/camera/LabeledValue';
+import {Row, TouchTarget} from 'components/core';
+import {CONTROL_LABELS} from 'content/camera';
+import {CONTROL_NAMES, type ControlName} from 'domain/exposure/request';
+
+interface ControlSelectorProps {
+  values: Record<ControlName, string>;
+  selected: ControlName;
+  onSelect: (control: ControlName) => void;
+}
+
+/** Shows the four settings, and selects the one that the ruler changes. */
+export function ControlSelector({values, selected, onSelect}: ControlSelectorProps): ReactNode {
+  function renderControl(control: ControlName): ReactNode {
+    const {short, full} = CONTROL_LABELS[control];
+
+    function handlePress(): void {
+      onSelect(control);
+    }
+
+    return (
+      <TouchTarget
+        key={control}
+        role="radio"
+        aria-checked={control === selected}
+        aria-label={`${full} ${values[control]}`}
+        onPress={handlePress}
+        style={{flex: 1, paddingTop: 12, paddingBottom: 4}}>
+        <LabeledValue label={short} value={values[control]} color={control === selected ? 'accent' : 'text'} />
+      </TouchTarget>
+    );
+  }
+
+  return (
+    <Row role="radiogroup" aria-label="Setting">
+      {CONTROL_NAMES.map(renderControl)}
+    </Row>
+  );
+}

@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+
+import {Icon, Row, TouchTarget} from 'components/core';
+import {SecondaryText} from 'components/text';
+import {PRESET_NAMES, type PresetName} from 'domain/exposure/request';
+import {PALETTE} from 'theme/colors';
+import {MIN_TOUCH_SIZE} from 'theme/layout';
+
+interface PresetSelectorProps {
+  /** Null for custom settings. */
+  selected: PresetName | null;
+  suggested: PresetName;
+  onSelect: (preset: PresetName) => void;
+}
+
+export function PresetSelector({selected, suggested, onSelect}: PresetSelectorProps): ReactNode {
+  function renderPreset(preset: PresetName): ReactNode {
+    const isSelected = preset === selected;
+
+    function handlePress(): void {
+      onSelect(preset);
+    }
+
+    return (
+      <TouchTarget
+        key={preset}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={preset === suggested ? `${preset}, suggested` : preset}
+        onPress={handlePress}
+        style={{borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: PALETTE[isSelected ? 'accent' : 'surface.raised']}}>
+        <Row gap={5} paddingHorizontal={17}>
+          {preset === suggested && <Icon name="sparkles" size={13} color={isSelected ? 'background' : 'accent'} />}
+          <SecondaryText color={isSelected ? 'background' : 'text'} weight="bold" isCompact>
+            {preset}
+          </SecondaryText>
+        </Row>
+      </TouchTarget>
+    );
+  }
+
+  return (
+    <Row role="radiogroup" aria-label="Preset" justify="center" gap={8}>
+      {PRESET_NAMES.map(renderPreset)}
+    </Row>
+  );
+}

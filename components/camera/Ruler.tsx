@@ -1,0 +1,78 @@
+import {selectionAsync} from 'expo-haptics';
+import {type ReactNode, useState} from 'react';
+import {type AccessibilityActionEvent, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+
+import {RulerScale, STOP_WIDTH} from 'components/camera/RulerScale';
+import {RoundButton} from 'components/content/RoundButton';
+import {Column, Row} from 'components/core';
+import {clampValue} from 'utils/math';
+
+export const RULER_HEIGHT = 56;
+
+interface RulerProps {
+  label: string;
+  valueText: string;
+  stopCount: number;
+  stopIndex: number;
+  onChange: (stopIndex: number) => void;
+}
+
+/** A scale that slides under a fixed marker. For gloves, its stops are wide and each end has a step button. */
+export function Ruler({label, valueText, stopCount, stopIndex, onChange}: RulerProps): ReactNode {
+  const [dragStartIndex, setDragStartIndex] = useState<number | null>(null);
+
+  function selectStop(requestedIndex: number): void {
+    const newIndex = clampValue(requestedIndex, 0, stopCount - 1);
+    if (newIndex !== stopIndex) {
+      // A device without haptics needs no fallback.
+      selectionAsync().catch(() => undefined);
+      onChange(newIndex);
+    }
+  }
+
+  const panGesture = usePanGesture({
+    testID: 'ruler',
+    disableReanimated: true,
+    onBegin: () => setDragStartIndex(stopIndex),
+    onUpdate: ({translationX}) => selectStop((dragStartIndex ?? stopIndex) - Math.round(translationX / STOP_WIDTH)),
+    onFinalize: () => setDragStartIndex(null),
+  });
+
+  function handleDecrease(): void {
+    selectStop(stopIndex - 1);
+  }
+
+  function handleIncrease(): void {
+    selectStop(stopIndex + 1);
+  }
+
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
+    selectStop(stopIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
+
+  return (
+    <Row gap={4}>
+      <RoundButton icon="remove" label={`Decrease ${label}`} isDisabled={stopIndex === 0} onPress={handleDecrease} />
+      <Column flex={1}>
+        <GestureDetector gesture={panGesture}>
+          <View
+            accessible
+            accessibilityRole="adjustable"
+            aria-label={label}
+            aria-valuetext={valueText}
+            accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+            onAccessibilityAction={handleAccessibilityAction}>
+            <RulerScale height={RULER_HEIGHT} stopCount={stopCount} stopIndex={stopIndex} />
+          </View>
+        </GestureDetector>
+      </Column>
+      <RoundButton
+        icon="add"
+        label={`Increase ${label}`}
+        isDisabled={stopIndex === stopCount - 1}
+        onPress={handleIncrease}
+      />
+    </Row>
+  );
+}

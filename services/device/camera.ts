@@ -1,5 +1,0 @@
-import type {CameraAdapters} from 'services/camera';
-
-export function createDeviceCameraAdapters(): CameraAdapters {
-  return {};
-}
