@@ -6,7 +6,7 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/duration';
 const LONGITUDE_BY_SATELLITE: Partial<Record<number, number>> = {18: -137, 19: -75.2};
 const NIGHTSIDE = {startHour: 18, endHour: 6};
 const RISE = {minNt: 10, windowMs: 5 * MINUTE_MS};
-const TREND_WINDOW_MS = 20 * MINUTE_MS;
+export const TREND_WINDOW_MS = 20 * MINUTE_MS;
 /** The largest offset between the start of the trend window and the sample that stands for it. */
 const TREND_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -25,6 +25,10 @@ export interface HpRise extends HpSample {
   riseNt: number;
 }
 
+export function isKnownSatellite(satellite: number): boolean {
+  return satellite in LONGITUDE_BY_SATELLITE;
+}
+
 /** Returns mean solar time in hours, or null for an unknown satellite. */
 function computeSatelliteLocalTime(satellite: number, time: number): number | null {
   const lon = LONGITUDE_BY_SATELLITE[satellite];
@@ -40,6 +44,10 @@ export function computeHoursFromMidnight(satellite: number, time: number): numbe
 export function isOnNightside(satellite: number, time: number): boolean {
   const localTime = computeSatelliteLocalTime(satellite, time);
   return localTime !== null && (localTime >= NIGHTSIDE.startHour || localTime < NIGHTSIDE.endHour);
+}
+
+export function areAllSatellitesOnDayside(time: number): boolean {
+  return Object.keys(LONGITUDE_BY_SATELLITE).every(satellite => !isOnNightside(Number(satellite), time));
 }
 
 /** Returns the next time at which `satellite` enters the night side, or null for an unknown satellite. */

@@ -27,6 +27,14 @@ const BZ_CARRY_MS = 5 * MINUTE_MS;
 /** The end of each phase, measured from the onset. */
 const PHASE_END_MS = {onset: 5 * MINUTE_MS, expansion: 30 * MINUTE_MS, recovery: 90 * MINUTE_MS};
 
+export interface DisplayedSeries extends MagnetometerSeries {
+  /** The first sample of every nightside rise, with or without a growth phase. */
+  rises: HpRise[];
+  /** The median of `samples`. */
+  baselineHp: number;
+  updatedAt: number;
+}
+
 export interface SubstormState {
   phase: SubstormPhase;
   /** A rough estimate of the minutes to onset. Null outside Growth. */
@@ -37,7 +45,7 @@ export interface SubstormState {
   /** When no satellite is on the night side: the time at which one will be. Otherwise null. */
   nextNightsideAt: number | null;
   /** The series to display: of the satellite nearer to its local midnight. */
-  magnetometer: (MagnetometerSeries & {rises: HpRise[]; baselineHp: number; updatedAt: number}) | null;
+  magnetometer: DisplayedSeries | null;
 }
 
 /** True in the phases in which the aurora brightens. */
@@ -87,21 +95,47 @@ function findLastOnset(candidateTimes: number[]): number | null {
   return lastOnsetAt;
 }
 
-function selectPhase(sinceOnsetMs: number, isGrowing: boolean): SubstormPhase {
-  if (sinceOnsetMs <= PHASE_END_MS.onset) {
-    return 'Onset';
-  }
-  if (sinceOnsetMs <= PHASE_END_MS.expansion) {
-    return 'Expansion';
-  }
-  if (isGrowing) {
-    return 'Growth';
-  }
-  return sinceOnsetMs <= PHASE_END_MS.recovery ? 'Recovery' : 'Quiet';
-}
-
 function getNewestTime({samples}: MagnetometerSeries): number {
   return samples[samples.length - 1].time;
+}
+
+/** `growthSamples` belong to `series`. */
+function selectPhase(
+  series: MagnetometerSeries,
+  growthSamples: Sample[],
+  lastOnsetAt: number | null,
+  time: number,
+): SubstormPhase {
+  const onsetAt = lastOnsetAt ?? -Infinity;
+  const lastGrowthAt = growthSamples.at(-1)?.time ?? -Infinity;
+  if (time <= onsetAt + PHASE_END_MS.onset) {
+    return 'Onset';
+  }
+  if (time <= onsetAt + PHASE_END_MS.expansion) {
+    return 'Expansion';
+  }
+  if (lastGrowthAt === getNewestTime(series)) {
+    return 'Growth';
+  }
+  // Recovery does not resume after a Growth phase has ended it.
+  const hasGrownSinceExpansion = lastGrowthAt > onsetAt + PHASE_END_MS.expansion;
+  return time <= onsetAt + PHASE_END_MS.recovery && !hasGrownSinceExpansion ? 'Recovery' : 'Quiet';
+}
+
+function findNextNightsideCoverage(seriesList: MagnetometerSeries[], time: number): number | null {
+  if (seriesList.some(series => isOnNightside(series.satellite, time))) {
+    return null;
+  }
+  return min(seriesList, series => findNextNightsideTime(series.satellite, time)) ?? null;
+}
+
+function createDisplayedSeries(series: MagnetometerSeries): DisplayedSeries {
+  return {
+    ...series,
+    rises: selectRiseStarts(findRisingSamples(series)),
+    baselineHp: median(series.samples, sample => sample.hp) ?? series.samples[0].hp,
+    updatedAt: getNewestTime(series),
+  };
 }
 
 /** Evaluates both whole series, in time linear in their length. The phase is Unknown without fresh Bz and Hp. */
@@ -121,28 +155,17 @@ export function detectSubstorm(
 
   const growthBySeries = allSeries.map(series => ({series, growth: findGrowthSamples(series, southwardSamples)}));
   const lastOnsetAt = findLastOnset(growthBySeries.flatMap(({series, growth}) => findOnsetCandidates(series, growth)));
-  const isGrowing = growthBySeries.some(
-    ({series, growth}) => series === displayed && growth.at(-1)?.time === getNewestTime(series),
-  );
+  const displayedGrowth = growthBySeries.find(({series}) => series === displayed)?.growth ?? [];
 
   const hasFreshData = southwardMinutes !== null && freshSeries.length > 0;
-  const phase = hasFreshData ? selectPhase(time - (lastOnsetAt ?? -Infinity), isGrowing) : 'Unknown';
-  const isNightsideCovered = displayCandidates.some(series => isOnNightside(series.satellite, time));
-  const nextNightsideAt = min(displayCandidates, series => findNextNightsideTime(series.satellite, time)) ?? null;
+  const phase = hasFreshData && displayed ? selectPhase(displayed, displayedGrowth, lastOnsetAt, time) : 'Unknown';
 
   return {
     phase,
     etaMin: hasFreshData && phase === 'Growth' ? Math.max(0, TYPICAL_GROWTH_MINUTES - southwardMinutes) : null,
     southwardMinutes,
     lastOnsetAt,
-    nextNightsideAt: isNightsideCovered ? null : nextNightsideAt,
-    magnetometer: displayed
-      ? {
-          ...displayed,
-          rises: selectRiseStarts(findRisingSamples(displayed)),
-          baselineHp: median(displayed.samples, sample => sample.hp) ?? displayed.samples[0].hp,
-          updatedAt: getNewestTime(displayed),
-        }
-      : null,
+    nextNightsideAt: findNextNightsideCoverage(displayCandidates, time),
+    magnetometer: displayed ? createDisplayedSeries(displayed) : null,
   };
 }

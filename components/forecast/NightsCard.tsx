@@ -1,0 +1,74 @@
+import {Fragment, type ReactNode} from 'react';
+import Svg from 'react-native-svg';
+
+import {VerdictBadge} from 'components/content/Badge';
+import {Card} from 'components/content/Card';
+import {Column, Row, Separator} from 'components/core';
+import {MoonDisc} from 'components/sky/MoonDisc';
+import {BodyText, CaptionText, SecondaryText} from 'components/text';
+import {describeNightDetails, describeNightWindow, formatNightName} from 'content/forecast';
+import type {NightOutlook} from 'domain/outlook';
+import {useConditions} from 'hooks/useConditions';
+import {useFormatter} from 'hooks/useFormatter';
+
+const MOON_RADIUS = 6;
+
+interface NightRowProps {
+  night: NightOutlook;
+  name: string;
+  isStale: boolean;
+}
+
+interface NightsCardProps {
+  nights: NightOutlook[];
+  isStale: boolean;
+}
+
+function NightRow({night, name, isStale}: NightRowProps): ReactNode {
+  const {conditions, location} = useConditions();
+  const formatter = useFormatter(location.timeZone);
+  const windowText = describeNightWindow(night, conditions.time, formatter);
+  const details = describeNightDetails(night, conditions.time);
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${name}: ${night.verdict ?? 'Unknown'}. ${windowText}. ${details}.`}
+      gap={2}>
+      <Row gap={8}>
+        <Column flex={1}>
+          <BodyText weight="bold" color={isStale ? 'text.stale' : 'text'}>
+            {name}
+          </BodyText>
+          <SecondaryText color={isStale ? 'text.stale' : 'text.muted'}>{windowText}</SecondaryText>
+        </Column>
+        <VerdictBadge verdict={night.verdict} isStale={isStale} />
+      </Row>
+      <Row gap={6}>
+        <Svg width={2 * MOON_RADIUS} height={2 * MOON_RADIUS} style={{flexShrink: 0}}>
+          <MoonDisc
+            x={MOON_RADIUS}
+            y={MOON_RADIUS}
+            radius={MOON_RADIUS}
+            moon={night.moon}
+            isSouthern={location.lat < 0}
+          />
+        </Svg>
+        <CaptionText color="text.stale">{details}</CaptionText>
+      </Row>
+    </Column>
+  );
+}
+
+export function NightsCard({nights, isStale}: NightsCardProps): ReactNode {
+  return (
+    <Card gap={10} paddingVertical={14}>
+      {nights.map((night, index) => (
+        <Fragment key={night.date}>
+          {index > 0 && <Separator />}
+          <NightRow night={night} name={formatNightName(night, index)} isStale={isStale} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
