@@ -35,6 +35,19 @@ export const MAP_COLORS = {
   pinOutline: PALETTE.text,
 } as const;
 
+/** Google Maps only. Apple Maps takes no custom colors. */
+export const GOOGLE_MAP_STYLE = [
+  {elementType: 'geometry', stylers: [{color: PALETTE['surface.raised']}]},
+  {elementType: 'labels.text.fill', stylers: [{color: PALETTE['text.muted']}]},
+  {elementType: 'labels.text.stroke', stylers: [{color: PALETTE.background}]},
+  {featureType: 'administrative', elementType: 'geometry.stroke', stylers: [{color: '#3A4668'}]},
+  {featureType: 'poi', stylers: [{visibility: 'off'}]},
+  {featureType: 'transit', stylers: [{visibility: 'off'}]},
+  {featureType: 'road', elementType: 'geometry', stylers: [{color: PALETTE.divider}]},
+  {featureType: 'road', elementType: 'labels.icon', stylers: [{visibility: 'off'}]},
+  {featureType: 'water', elementType: 'geometry', stylers: [{color: MAP_COLORS.ocean}]},
+];
+
 export function getBandStyles(isStale: boolean): BandStyle[] {
   return isStale ? STALE_BAND_STYLES : BAND_STYLES;
 }

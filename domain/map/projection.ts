@@ -13,6 +13,8 @@ export type Point = [x: number, y: number];
 /** A closed outline. The first point is not repeated at the end. */
 export type Ring = Point[];
 
+export const OPPOSITE_HEMISPHERES: Record<Hemisphere, Hemisphere> = {north: 'south', south: 'north'};
+
 const HEMISPHERE_SIGNS: Record<Hemisphere, number> = {north: 1, south: -1};
 
 export function getHemisphere({lat}: Coordinates): Hemisphere {

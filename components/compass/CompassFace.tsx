@@ -1,0 +1,83 @@
+import {range} from 'd3-array';
+import {arc} from 'd3-shape';
+import type {ReactNode} from 'react';
+import Svg, {Circle, G, Path} from 'react-native-svg';
+
+import type {LookTarget} from 'domain/compass/lookTarget';
+import {findBandIndex} from 'domain/map/bands';
+import {rotatePoint} from 'domain/map/projection';
+import {SECTOR_COUNT, SECTOR_WIDTH} from 'domain/ovalView';
+import {RADIANS_PER_DEGREE} from 'domain/sphere';
+import {PALETTE} from 'theme/colors';
+import {getBandStyles} from 'theme/map';
+
+/** Every length in this file is in percent of the dial's radius. */
+const VIEW_BOX = '-100 -100 200 200';
+const ARROW_PATH = 'M0,-40L21,27L0,15L-21,27Z';
+const DAYLIGHT_OPACITY = 0.45;
+
+const SECTOR_PATHS = range(SECTOR_COUNT).map(
+  sectorIndex =>
+    arc().cornerRadius(1.5)({
+      innerRadius: 83,
+      outerRadius: 100,
+      startAngle: (sectorIndex - 0.5) * SECTOR_WIDTH * RADIANS_PER_DEGREE,
+      endAngle: (sectorIndex + 0.5) * SECTOR_WIDTH * RADIANS_PER_DEGREE,
+      padAngle: 0.022,
+    }) ?? '',
+);
+
+function createTickPath(stepDegrees: number, innerRadius: number): string {
+  return range(0, 360, stepDegrees)
+    .map(bearing => `M${rotatePoint([0, -innerRadius], bearing).join()}L${rotatePoint([0, -74], bearing).join()}`)
+    .join('');
+}
+
+const MINOR_TICK_PATH = createTickPath(5, 71.5);
+const MAJOR_TICK_PATH = createTickPath(45, 68);
+
+export interface CompassFaceProps {
+  size: number;
+  /** Null when there is no data. */
+  sectorIntensity: number[] | null;
+  target: LookTarget;
+  isStale: boolean;
+}
+
+/** The intensity ring, the scale and the arrow, with north up. The arrow is hollow when there is nothing to see. */
+export function CompassFace({size, sectorIntensity, target, isStale}: CompassFaceProps): ReactNode {
+  const hasAurora = target.kind === 'aurora';
+  const arrowColor = hasAurora && !isStale ? PALETTE.accent : PALETTE['text.stale'];
+
+  function renderSector(path: string, sectorIndex: number): ReactNode {
+    const bandIndex = sectorIntensity ? findBandIndex(sectorIntensity[sectorIndex]) : -1;
+    const isEmpty = bandIndex < 0;
+    return (
+      <Path
+        key={sectorIndex}
+        testID="compass-sector"
+        d={path}
+        fill={isEmpty ? PALETTE['surface.raised'] : getBandStyles(isStale)[bandIndex].color}
+        fillOpacity={target.kind === 'daylight' && !isEmpty ? DAYLIGHT_OPACITY : 1}
+      />
+    );
+  }
+
+  return (
+    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      {SECTOR_PATHS.map(renderSector)}
+      <Circle r={77} fill={PALETTE.surface} />
+      <Path d={MINOR_TICK_PATH} stroke={PALETTE.divider} strokeWidth={0.8} />
+      <Path d={MAJOR_TICK_PATH} stroke={PALETTE['text.stale']} strokeWidth={0.9} />
+      <G transform={`rotate(${target.bearing})`}>
+        <Path
+          d={ARROW_PATH}
+          fill={hasAurora ? arrowColor : 'none'}
+          stroke={arrowColor}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
+      </G>
+    </Svg>
+  );
+}

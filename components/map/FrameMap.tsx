@@ -1,0 +1,57 @@
+import {memo, type ReactNode, useState} from 'react';
+import {type LayoutChangeEvent, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {PolarMap} from 'components/map/PolarMap';
+import {FrameCache, getOvalKey} from 'domain/map/frameCache';
+import type {Frame} from 'domain/map/frames';
+import {HEMISPHERES} from 'domain/map/projection';
+import type {MapInsets} from 'domain/map/viewport';
+import {useConditions} from 'hooks/useConditions';
+import type {MapDisplay} from 'hooks/useMapDisplay';
+import {useServices} from 'hooks/useServices';
+
+interface FrameMapProps {
+  frame: Frame;
+  display: MapDisplay;
+  insets: MapInsets;
+  isStale: boolean;
+}
+
+/** Draws `frame` on the native map or the polar map, filling its parent. */
+export const FrameMap = memo(function FrameMap({frame, display, insets, isStale}: FrameMapProps): ReactNode {
+  const {NativeMap} = useServices();
+  const {location} = useConditions();
+  const windowSize = useWindowDimensions();
+  const [size, setSize] = useState({width: windowSize.width, height: windowSize.height});
+  const [frameCache] = useState(() => new FrameCache());
+  const label = `Map of the aurora oval around ${location.name}`;
+  const sharedProps = {time: frame.time, pin: location, label, insets, isStale};
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    const {width, height} = event.nativeEvent.layout;
+    // A hidden tab can report an empty layout, which would discard the user's pan and zoom.
+    if (height > 0) {
+      setSize({width, height});
+    }
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+      {NativeMap && !display.isPolar ? (
+        <NativeMap
+          {...sharedProps}
+          ovals={HEMISPHERES.map(hemisphere => frameCache.getBands(frame, hemisphere))}
+          ovalKey={getOvalKey(frame)}
+          recenterCount={display.recenterCount}
+        />
+      ) : (
+        <PolarMap
+          key={`${location.id}:${display.recenterCount}`}
+          {...sharedProps}
+          {...size}
+          oval={frameCache.getBands(frame, display.hemisphere)}
+        />
+      )}
+    </View>
+  );
+});

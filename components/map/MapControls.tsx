@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+
+import {Row} from 'components/core';
+import {MapButton} from 'components/map/MapButton';
+import {capitalizeText} from 'content/format';
+import {OPPOSITE_HEMISPHERES} from 'domain/map/projection';
+import type {MapDisplay} from 'hooks/useMapDisplay';
+
+interface MapControlsProps {
+  display: MapDisplay;
+}
+
+export function MapControls({display}: MapControlsProps): ReactNode {
+  const {isPolar, hemisphere, toggleMapType, toggleHemisphere, recenterMap} = display;
+  return (
+    <Row gap={8} style={{alignSelf: 'flex-end'}}>
+      {isPolar && (
+        <MapButton
+          icon="swap-vertical"
+          label={`Show the ${OPPOSITE_HEMISPHERES[hemisphere]}ern hemisphere`}
+          text={capitalizeText(hemisphere)}
+          onPress={toggleHemisphere}
+        />
+      )}
+      {toggleMapType && (
+        <MapButton
+          icon={isPolar ? 'map-outline' : 'globe-outline'}
+          label={isPolar ? 'Show the standard map' : 'Show the polar map'}
+          onPress={toggleMapType}
+        />
+      )}
+      <MapButton icon="locate" label="Recenter the map" onPress={recenterMap} />
+    </Row>
+  );
+}

@@ -1,0 +1,73 @@
+import {type ReactNode, useMemo, useState} from 'react';
+import {type LayoutChangeEvent, StyleSheet} from 'react-native';
+
+import {FeedNotice} from 'components/content/FeedNotice';
+import {Column, Row} from 'components/core';
+import {FrameMap} from 'components/map/FrameMap';
+import {MapButton} from 'components/map/MapButton';
+import {MapControls} from 'components/map/MapControls';
+import {PlayerCard} from 'components/map/PlayerCard';
+import {PlayerPlaceholder} from 'components/map/PlayerPlaceholder';
+import {LIVE_FRAME_INDEX} from 'domain/map/timeline';
+import type {FeedStatus} from 'hooks/useFeedStatus';
+import {useFrame} from 'hooks/useFrame';
+import {useMapDisplay} from 'hooks/useMapDisplay';
+import {useOvalPlayer} from 'hooks/useOvalPlayer';
+import {GAP, SCREEN_MARGIN} from 'theme/layout';
+
+/** Used until the card has been measured. */
+const DEFAULT_CARD_HEIGHT = 172;
+
+const styles = StyleSheet.create({
+  overlay: {pointerEvents: 'box-none'},
+});
+
+interface MapPanelProps {
+  status: FeedStatus;
+  /** The height that the status bar and the view switch cover. */
+  topInset: number;
+}
+
+/** The full-bleed map with its floating controls and player. */
+export function MapPanel({status, topInset}: MapPanelProps): ReactNode {
+  const display = useMapDisplay();
+  const player = useOvalPlayer();
+  const frame = useFrame(player.frameIndex);
+  const [cardHeight, setCardHeight] = useState(DEFAULT_CARD_HEIGHT);
+  const insets = useMemo(() => ({top: topInset, bottom: cardHeight + GAP}), [topInset, cardHeight]);
+  const isStale = status.isOffline || frame.source?.isStale === true;
+
+  function handleCardLayout(event: LayoutChangeEvent): void {
+    setCardHeight(event.nativeEvent.layout.height);
+  }
+
+  function handleReturnToLive(): void {
+    player.seekFrame(LIVE_FRAME_INDEX);
+  }
+
+  return (
+    <Column flex={1}>
+      <FrameMap frame={frame} display={display} insets={insets} isStale={isStale} />
+      <Column
+        flex={1}
+        gap={8}
+        paddingHorizontal={SCREEN_MARGIN}
+        style={[styles.overlay, {paddingTop: topInset, paddingBottom: GAP}]}>
+        {status.state === 'ready' ? (
+          <>
+            <FeedNotice status={status} />
+            <MapControls display={display} />
+            <Row flex={1} align="flex-end" justify="center" style={styles.overlay}>
+              {!frame.isLive && !player.isPlaying && (
+                <MapButton icon="radio-outline" label="Back to now" text="Back to now" onPress={handleReturnToLive} />
+              )}
+            </Row>
+            <PlayerCard player={player} frame={frame} isStale={isStale} onLayout={handleCardLayout} />
+          </>
+        ) : (
+          <PlayerPlaceholder status={status} />
+        )}
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,144 @@
+/** Only the device adapter imports this file: react-native-maps needs native code. */
+import {memo, type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import MapView, {Circle, Marker, Polygon, type Region} from 'react-native-maps';
+
+import type {OvalBands} from 'domain/map/bands';
+import {createBandStrips, createDaySideStrips, type Strip} from 'domain/map/strips';
+import {VIEW_RANGE} from 'domain/ovalView';
+import {type Coordinates, KM_PER_DEGREE} from 'domain/sphere';
+import type {NativeMapProps} from 'services/map';
+import {PALETTE} from 'theme/colors';
+import {formatBandFill, getBandStyles, GOOGLE_MAP_STYLE, MAP_COLORS} from 'theme/map';
+import {clampValue} from 'utils/math';
+
+const VIEW_RANGE_METERS = VIEW_RANGE * KM_PER_DEGREE * 1000;
+/** The region's center lies poleward of the pin, where the oval is, and its edge stays below 85°. */
+const REGION = {latSpan: 28, lonSpan: 44, polewardShift: 4, maxCenterLat: 68};
+const PIN_SIZE = 18;
+
+const styles = StyleSheet.create({
+  pin: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    borderRadius: PIN_SIZE / 2,
+    borderWidth: 2.5,
+    borderColor: MAP_COLORS.pinOutline,
+    backgroundColor: MAP_COLORS.pin,
+  },
+});
+
+interface FilledStrip {
+  coordinates: Strip;
+  fillColor: string;
+  zIndex: number;
+}
+
+function createRegion({lat, lon}: Coordinates): Region {
+  return {
+    latitude: clampValue(lat + Math.sign(lat) * REGION.polewardShift, -REGION.maxCenterLat, REGION.maxCenterLat),
+    longitude: lon,
+    latitudeDelta: REGION.latSpan,
+    longitudeDelta: REGION.lonSpan,
+  };
+}
+
+/**
+ * Apple Maps ignores zIndex and stacks overlays in the order of their last change. With the index as the key, a new
+ * frame changes them from the lowest band to the highest, and appends any extra ones on top.
+ */
+function renderStrip(strip: FilledStrip, index: number): ReactNode {
+  return <Polygon key={index} {...strip} strokeColor="transparent" strokeWidth={0} />;
+}
+
+const DaySidePolygons = memo(function DaySidePolygons({time}: Pick<NativeMapProps, 'time'>): ReactNode {
+  return createDaySideStrips(time)
+    .map(coordinates => ({coordinates, fillColor: MAP_COLORS.daySide, zIndex: 0}))
+    .map(renderStrip);
+});
+
+interface BandPolygonsProps {
+  oval: OvalBands;
+  isStale: boolean;
+}
+
+const BandPolygons = memo(function BandPolygons({oval, isStale}: BandPolygonsProps): ReactNode {
+  const fillColors = getBandStyles(isStale).map(formatBandFill);
+  return oval.bands
+    .flatMap((band, bandIndex) =>
+      createBandStrips(band, oval.hemisphere).map(coordinates => ({
+        coordinates,
+        fillColor: fillColors[bandIndex],
+        zIndex: 1 + bandIndex,
+      })),
+    )
+    .map(renderStrip);
+});
+
+export function NativeMap({
+  ovals,
+  ovalKey,
+  time,
+  pin,
+  label,
+  insets,
+  isStale,
+  recenterCount,
+}: NativeMapProps): ReactNode {
+  const {lat, lon} = pin;
+  const mapRef = useRef<MapView>(null);
+  const isMapReady = useRef(false);
+  const region = useMemo(() => createRegion({lat, lon}), [lat, lon]);
+  const center = {latitude: lat, longitude: lon};
+
+  useEffect(() => {
+    if (isMapReady.current) {
+      mapRef.current?.animateToRegion(region);
+    }
+  }, [region, recenterCount]);
+
+  function handleMapReady(): void {
+    isMapReady.current = true;
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      testID="native-map"
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      initialRegion={region}
+      onMapReady={handleMapReady}
+      // The padding keeps the provider's logo and legal link clear of the player.
+      mapPadding={{...insets, left: 8, right: 8}}
+      mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+      userInterfaceStyle="dark"
+      customMapStyle={GOOGLE_MAP_STYLE}
+      loadingEnabled
+      loadingBackgroundColor={MAP_COLORS.ocean}
+      loadingIndicatorColor={PALETTE['text.muted']}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsPointsOfInterests={false}>
+      <DaySidePolygons time={time} />
+      {ovals.map(oval => (
+        <BandPolygons key={oval.hemisphere} oval={oval} isStale={isStale} />
+      ))}
+      <Circle
+        // A new key adds the circle again after the bands have changed, which keeps it above them on Apple Maps.
+        key={Platform.OS === 'ios' ? `${ovalKey}:${isStale}` : undefined}
+        center={center}
+        radius={VIEW_RANGE_METERS}
+        strokeColor={MAP_COLORS.viewRange}
+        strokeWidth={1.2}
+        lineDashPattern={[4, 4]}
+        zIndex={10}
+      />
+      <Marker coordinate={center} anchor={{x: 0.5, y: 0.5}}>
+        <View style={styles.pin} />
+      </Marker>
+    </MapView>
+  );
+}

@@ -1,0 +1,41 @@
+import {MAX_KP} from 'domain/kp';
+import {createPeakSampler, type Observer} from 'domain/observer';
+import {computeSectorElevation, computeSectorIntensity, findBrightestSector, SECTOR_WIDTH} from 'domain/ovalView';
+import {isVerdictAtLeast, POSSIBLE_VIEW_PROBABILITY} from 'domain/verdict';
+import type {Visibility} from 'domain/visibility';
+
+interface Direction {
+  bearing: number;
+  elevation: number;
+}
+
+/** Where the compass points. Every `kind` but `aurora` is a reason for having nothing to see. */
+export interface LookTarget extends Direction {
+  kind: 'aurora' | 'outOfRange' | 'daylight' | 'unknown';
+}
+
+/** Returns the direction of the modeled oval at the lowest Kp that makes it visible. */
+function findFirstAppearance({sectorCells, visibleKp, correctedLon, poleBearing}: Observer): Direction {
+  const sampleOval = createPeakSampler(visibleKp ?? MAX_KP, correctedLon);
+  const sectorIndex = findBrightestSector(computeSectorIntensity(sectorCells, sampleOval), poleBearing);
+  const elevation = computeSectorElevation(sectorCells[sectorIndex], sampleOval, 1);
+  return {bearing: sectorIndex * SECTOR_WIDTH, elevation};
+}
+
+function selectKind({isDark, verdict}: Visibility): LookTarget['kind'] {
+  if (!isDark) {
+    return 'daylight';
+  }
+  if (verdict === null) {
+    return 'unknown';
+  }
+  return isVerdictAtLeast(verdict, 'Possible') ? 'aurora' : 'outOfRange';
+}
+
+export function findLookTarget(observer: Observer, visibility: Visibility): LookTarget {
+  const {view} = visibility;
+  const kind = selectKind(visibility);
+  const isOvalInRange = view !== null && (kind === 'aurora' || view.viewProbability >= POSSIBLE_VIEW_PROBABILITY);
+  const {bearing, elevation} = isOvalInRange ? view : findFirstAppearance(observer);
+  return {kind, bearing, elevation};
+}

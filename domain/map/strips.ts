@@ -1,0 +1,74 @@
+/**
+ * Cuts shapes into polygons that Apple Maps and Google Maps draw alike: at most 60° wide, on one side of the
+ * antimeridian, within the latitudes of the Mercator projection and without holes.
+ */
+import {extent, pairs, range, sort} from 'd3-array';
+import {geoEquirectangular, geoIdentity} from 'd3-geo';
+import type {Polygon, Position} from 'geojson';
+
+import type {Band} from 'domain/map/bands';
+import {createDaySide} from 'domain/map/geography';
+import {type Hemisphere, type Point, type Ring, unprojectPoint} from 'domain/map/projection';
+import {projectRings} from 'domain/map/rings';
+import {RADIANS_PER_DEGREE} from 'domain/sphere';
+
+export const MAX_STRIP_WIDTH = 60;
+export const MAX_MERCATOR_LAT = 85;
+
+export type Strip = {latitude: number; longitude: number}[];
+
+/** Maps a position to x = longitude and y = -latitude, and cuts polygons at the antimeridian. */
+const FLAT_PROJECTION = geoEquirectangular()
+  .scale(1 / RADIANS_PER_DEGREE)
+  .translate([0, 0])
+  .precision(0);
+
+function createPolygon(rings: Position[][]): Polygon {
+  return {type: 'Polygon', coordinates: rings.map(ring => [...ring, ring[0]])};
+}
+
+function computeMiddleLon(ring: Position[]): number {
+  const [westLon = 0, eastLon = 0] = extent(ring, position => position[0]);
+  return (westLon + eastLon) / 2;
+}
+
+function cutIntoStrips(polygon: Polygon): Strip[] {
+  // A cut through a hole turns it into a concavity of the two adjacent strips.
+  const holeLons = polygon.coordinates.slice(1).map(computeMiddleLon);
+  const cutLons = sort(new Set([...range(-180 + MAX_STRIP_WIDTH, 180, MAX_STRIP_WIDTH), ...holeLons]));
+  const flatPolygon = createPolygon(projectRings(polygon, FLAT_PROJECTION));
+  // The outer limits lie beyond ±180°, because clipping along an existing edge is numerically unstable.
+  return pairs([-181, ...cutLons, 181]).flatMap(([westLon, eastLon]) => {
+    const clip = geoIdentity().clipExtent([
+      [westLon, -MAX_MERCATOR_LAT],
+      [eastLon, MAX_MERCATOR_LAT],
+    ]);
+    return projectRings(flatPolygon, clip).map(ring => ring.map(point => ({latitude: -point[1], longitude: point[0]})));
+  });
+}
+
+/** One step of Chaikin's algorithm, which converges on the curve that the polar map draws. */
+function smoothRing(ring: Ring): Ring {
+  return ring.flatMap((point, index): Point[] => {
+    const next = ring[(index + 1) % ring.length];
+    return [
+      [0.75 * point[0] + 0.25 * next[0], 0.75 * point[1] + 0.25 * next[1]],
+      [0.25 * point[0] + 0.75 * next[0], 0.25 * point[1] + 0.75 * next[1]],
+    ];
+  });
+}
+
+export function createBandStrips(band: Band, hemisphere: Hemisphere): Strip[] {
+  function convertToPosition(point: Point): Position {
+    const {lat, lon} = unprojectPoint(point, hemisphere);
+    return [lon, lat];
+  }
+  // d3-contour and d3-geo wind their rings in opposite directions.
+  return band.polygons.flatMap(rings =>
+    cutIntoStrips(createPolygon(rings.map(ring => smoothRing(ring).map(convertToPosition).reverse()))),
+  );
+}
+
+export function createDaySideStrips(time: number): Strip[] {
+  return createDaySide(time).flatMap(cutIntoStrips);
+}
