@@ -5,7 +5,7 @@ import {useConditions} from 'hooks/useConditions';
 import {useThrottledValue} from 'hooks/useThrottledValue';
 
 /** Apple Maps removes and adds an overlay on every change, which limits it to about 8 frames a second. */
-const MIN_FRAME_INTERVAL_MS = 125;
+export const MIN_FRAME_INTERVAL_MS = 125;
 
 /** Returns the frame at `frameIndex` for the selected location. During a fast scrub it skips frames. */
 export function useFrame(frameIndex: number): Frame {

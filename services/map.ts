@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {OvalBands} from 'domain/map/bands';
+import type {Hemisphere} from 'domain/map/projection';
 import type {MapInsets} from 'domain/map/viewport';
 import type {Coordinates} from 'domain/sphere';
 
@@ -25,9 +26,8 @@ export interface HapticsService {
 }
 
 export interface NativeMapProps {
-  /** One per hemisphere. */
-  ovals: OvalBands[];
-  /** Changes whenever `ovals` does. */
+  getOval: (hemisphere: Hemisphere) => OvalBands;
+  /** Changes whenever the result of `getOval` does. */
   ovalKey: string;
   /** Positions the day side. */
   time: number;

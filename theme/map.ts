@@ -1,5 +1,7 @@
+import {scaleLinear} from 'd3-scale';
 import tinycolor from 'tinycolor2';
 
+import {BAND_THRESHOLDS} from 'domain/map/bands';
 import {PALETTE} from 'theme/colors';
 
 export interface BandStyle {
@@ -13,8 +15,8 @@ export const BAND_STYLES: BandStyle[] = [
   {color: '#1C6E62', opacity: 0.5},
   {color: '#2BA07F', opacity: 0.5},
   {color: PALETTE['verdict.visible'], opacity: 0.55},
-  {color: PALETTE.warning, opacity: 0.72},
-  {color: PALETTE['verdict.overhead'], opacity: 0.82},
+  {color: PALETTE.warning, opacity: 0.86},
+  {color: PALETTE['verdict.overhead'], opacity: 0.9},
 ];
 
 const STALE_BAND_STYLES: BandStyle[] = ['#3A445B', '#515C76', '#6A7691', '#8490AA', '#AAB5CC'].map(color => ({
@@ -25,8 +27,8 @@ const STALE_BAND_STYLES: BandStyle[] = ['#3A445B', '#515C76', '#6A7691', '#8490A
 export const MAP_COLORS = {
   ocean: '#0A1020',
   /** Translucent, because land is drawn over the bands. */
-  land: 'rgba(125, 155, 225, 0.15)',
-  coastline: 'rgba(190, 208, 245, 0.26)',
+  land: 'rgba(170, 195, 255, 0.11)',
+  coastline: 'rgba(215, 226, 255, 0.26)',
   border: 'rgba(190, 208, 245, 0.14)',
   graticule: 'rgba(190, 208, 245, 0.07)',
   daySide: 'rgba(120, 160, 235, 0.11)',
@@ -54,4 +56,10 @@ export function getBandStyles(isStale: boolean): BandStyle[] {
 
 export function formatBandFill({color, opacity}: BandStyle): string {
   return tinycolor(color).setAlpha(opacity).toRgbString();
+}
+
+/** Returns a function from a probability to a color that blends the bands' colors, for the compass ring. */
+export function createIntensityScale(isStale: boolean): (probability: number) => string {
+  const bandColors = getBandStyles(isStale).map(style => style.color);
+  return scaleLinear([0, ...BAND_THRESHOLDS], [PALETTE['surface.raised'], ...bandColors]).clamp(true);
 }

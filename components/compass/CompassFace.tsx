@@ -4,17 +4,16 @@ import type {ReactNode} from 'react';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 
 import type {LookTarget} from 'domain/compass/lookTarget';
-import {findBandIndex} from 'domain/map/bands';
 import {rotatePoint} from 'domain/map/projection';
 import {SECTOR_COUNT, SECTOR_WIDTH} from 'domain/ovalView';
 import {RADIANS_PER_DEGREE} from 'domain/sphere';
 import {PALETTE} from 'theme/colors';
-import {getBandStyles} from 'theme/map';
+import {createIntensityScale} from 'theme/map';
 
 /** Every length in this file is in percent of the dial's radius. */
 const VIEW_BOX = '-100 -100 200 200';
 const ARROW_PATH = 'M0,-40L21,27L0,15L-21,27Z';
-const DAYLIGHT_OPACITY = 0.45;
+const DAYLIGHT_OPACITY = 0.55;
 
 const SECTOR_PATHS = range(SECTOR_COUNT).map(
   sectorIndex =>
@@ -48,24 +47,14 @@ export interface CompassFaceProps {
 export function CompassFace({size, sectorIntensity, target, isStale}: CompassFaceProps): ReactNode {
   const hasAurora = target.kind === 'aurora';
   const arrowColor = hasAurora && !isStale ? PALETTE.accent : PALETTE['text.stale'];
-
-  function renderSector(path: string, sectorIndex: number): ReactNode {
-    const bandIndex = sectorIntensity ? findBandIndex(sectorIntensity[sectorIndex]) : -1;
-    const isEmpty = bandIndex < 0;
-    return (
-      <Path
-        key={sectorIndex}
-        testID="compass-sector"
-        d={path}
-        fill={isEmpty ? PALETTE['surface.raised'] : getBandStyles(isStale)[bandIndex].color}
-        fillOpacity={target.kind === 'daylight' && !isEmpty ? DAYLIGHT_OPACITY : 1}
-      />
-    );
-  }
-
+  const getColor = createIntensityScale(isStale);
   return (
     <Svg width={size} height={size} viewBox={VIEW_BOX}>
-      {SECTOR_PATHS.map(renderSector)}
+      <G fillOpacity={target.kind === 'daylight' ? DAYLIGHT_OPACITY : 1}>
+        {SECTOR_PATHS.map((path, index) => (
+          <Path key={index} testID="compass-sector" d={path} fill={getColor(sectorIntensity?.[index] ?? 0)} />
+        ))}
+      </G>
       <Circle r={77} fill={PALETTE.surface} />
       <Path d={MINOR_TICK_PATH} stroke={PALETTE.divider} strokeWidth={0.8} />
       <Path d={MAJOR_TICK_PATH} stroke={PALETTE['text.stale']} strokeWidth={0.9} />

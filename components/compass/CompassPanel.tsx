@@ -15,7 +15,7 @@ import type {FeedStatus} from 'hooks/useFeedStatus';
 import {useHeadingStore} from 'hooks/useHeadingStore';
 import {SCREEN_MARGIN} from 'theme/layout';
 
-const MAX_DIAL_HEIGHT_FRACTION = 0.4;
+const MAX_DIAL_HEIGHT_FRACTION = 0.39;
 
 interface CompassPanelProps {
   status: FeedStatus;
@@ -52,7 +52,7 @@ export function CompassPanel({status, topInset}: CompassPanelProps): ReactNode {
     <Column flex={1} style={{paddingTop: topInset}}>
       <ScrollContent onRefresh={status.refreshFeeds}>
         <DataNotice status={status} />
-        <Column align="center" justify="center" gap={8} style={{flexGrow: 1}}>
+        <Column align="center" justify="center" gap={10} style={{flexGrow: 1}}>
           <CompassHeadline
             headingStore={headingStore}
             target={target}

@@ -2,9 +2,10 @@ import {memo, type ReactNode, useState} from 'react';
 import {type LayoutChangeEvent, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {PolarMap} from 'components/map/PolarMap';
+import type {OvalBands} from 'domain/map/bands';
 import {FrameCache, getOvalKey} from 'domain/map/frameCache';
 import type {Frame} from 'domain/map/frames';
-import {HEMISPHERES} from 'domain/map/projection';
+import type {Hemisphere} from 'domain/map/projection';
 import type {MapInsets} from 'domain/map/viewport';
 import {useConditions} from 'hooks/useConditions';
 import type {MapDisplay} from 'hooks/useMapDisplay';
@@ -27,6 +28,10 @@ export const FrameMap = memo(function FrameMap({frame, display, insets, isStale}
   const label = `Map of the aurora oval around ${location.name}`;
   const sharedProps = {time: frame.time, pin: location, label, insets, isStale};
 
+  function getOval(hemisphere: Hemisphere): OvalBands {
+    return frameCache.getBands(frame, hemisphere);
+  }
+
   function handleLayout(event: LayoutChangeEvent): void {
     const {width, height} = event.nativeEvent.layout;
     // A hidden tab can report an empty layout, which would discard the user's pan and zoom.
@@ -40,7 +45,7 @@ export const FrameMap = memo(function FrameMap({frame, display, insets, isStale}
       {NativeMap && !display.isPolar ? (
         <NativeMap
           {...sharedProps}
-          ovals={HEMISPHERES.map(hemisphere => frameCache.getBands(frame, hemisphere))}
+          getOval={getOval}
           ovalKey={getOvalKey(frame)}
           recenterCount={display.recenterCount}
         />
@@ -49,7 +54,7 @@ export const FrameMap = memo(function FrameMap({frame, display, insets, isStale}
           key={`${location.id}:${display.recenterCount}`}
           {...sharedProps}
           {...size}
-          oval={frameCache.getBands(frame, display.hemisphere)}
+          oval={getOval(display.hemisphere)}
         />
       )}
     </View>

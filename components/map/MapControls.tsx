@@ -13,7 +13,7 @@ interface MapControlsProps {
 export function MapControls({display}: MapControlsProps): ReactNode {
   const {isPolar, hemisphere, toggleMapType, toggleHemisphere, recenterMap} = display;
   return (
-    <Row gap={8} style={{alignSelf: 'flex-end'}}>
+    <Row justify="flex-end" gap={8} wrap style={{flexShrink: 1, marginLeft: 'auto'}}>
       {isPolar && (
         <MapButton
           icon="swap-vertical"

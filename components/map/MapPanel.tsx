@@ -56,11 +56,11 @@ export function MapPanel({status, topInset}: MapPanelProps): ReactNode {
         {status.state === 'ready' ? (
           <>
             <FeedNotice status={status} />
-            <MapControls display={display} />
-            <Row flex={1} align="flex-end" justify="center" style={styles.overlay}>
-              {!frame.isLive && !player.isPlaying && (
-                <MapButton icon="radio-outline" label="Back to now" text="Back to now" onPress={handleReturnToLive} />
+            <Row flex={1} align="flex-start" style={styles.overlay}>
+              {(!frame.isLive || player.isPlaying) && (
+                <MapButton icon="arrow-undo" label="Back to now" text="Now" onPress={handleReturnToLive} />
               )}
+              <MapControls display={display} />
             </Row>
             <PlayerCard player={player} frame={frame} isStale={isStale} onLayout={handleCardLayout} />
           </>

@@ -1,15 +1,15 @@
 /** Only the device adapter imports this file: react-native-maps needs native code. */
-import {memo, type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
-import MapView, {Circle, Marker, Polygon, type Region} from 'react-native-maps';
+import MapView, {Circle, Marker, type Region} from 'react-native-maps';
 
-import type {OvalBands} from 'domain/map/bands';
-import {createBandStrips, createDaySideStrips, type Strip} from 'domain/map/strips';
+import {BandPolygons, DaySidePolygons} from 'components/map/NativePolygons';
+import {getHemisphere, type Hemisphere, HEMISPHERES} from 'domain/map/projection';
 import {VIEW_RANGE} from 'domain/ovalView';
 import {type Coordinates, KM_PER_DEGREE} from 'domain/sphere';
 import type {NativeMapProps} from 'services/map';
 import {PALETTE} from 'theme/colors';
-import {formatBandFill, getBandStyles, GOOGLE_MAP_STYLE, MAP_COLORS} from 'theme/map';
+import {GOOGLE_MAP_STYLE, MAP_COLORS} from 'theme/map';
 import {clampValue} from 'utils/math';
 
 const VIEW_RANGE_METERS = VIEW_RANGE * KM_PER_DEGREE * 1000;
@@ -28,12 +28,6 @@ const styles = StyleSheet.create({
   },
 });
 
-interface FilledStrip {
-  coordinates: Strip;
-  fillColor: string;
-  zIndex: number;
-}
-
 function createRegion({lat, lon}: Coordinates): Region {
   return {
     latitude: clampValue(lat + Math.sign(lat) * REGION.polewardShift, -REGION.maxCenterLat, REGION.maxCenterLat),
@@ -43,40 +37,12 @@ function createRegion({lat, lon}: Coordinates): Region {
   };
 }
 
-/**
- * Apple Maps ignores zIndex and stacks overlays in the order of their last change. With the index as the key, a new
- * frame changes them from the lowest band to the highest, and appends any extra ones on top.
- */
-function renderStrip(strip: FilledStrip, index: number): ReactNode {
-  return <Polygon key={index} {...strip} strokeColor="transparent" strokeWidth={0} />;
+function findVisibleHemispheres({latitude, latitudeDelta}: Region): readonly Hemisphere[] {
+  return Math.abs(latitude) < latitudeDelta / 2 ? HEMISPHERES : [getHemisphere({lat: latitude, lon: 0})];
 }
-
-const DaySidePolygons = memo(function DaySidePolygons({time}: Pick<NativeMapProps, 'time'>): ReactNode {
-  return createDaySideStrips(time)
-    .map(coordinates => ({coordinates, fillColor: MAP_COLORS.daySide, zIndex: 0}))
-    .map(renderStrip);
-});
-
-interface BandPolygonsProps {
-  oval: OvalBands;
-  isStale: boolean;
-}
-
-const BandPolygons = memo(function BandPolygons({oval, isStale}: BandPolygonsProps): ReactNode {
-  const fillColors = getBandStyles(isStale).map(formatBandFill);
-  return oval.bands
-    .flatMap((band, bandIndex) =>
-      createBandStrips(band, oval.hemisphere).map(coordinates => ({
-        coordinates,
-        fillColor: fillColors[bandIndex],
-        zIndex: 1 + bandIndex,
-      })),
-    )
-    .map(renderStrip);
-});
 
 export function NativeMap({
-  ovals,
+  getOval,
   ovalKey,
   time,
   pin,
@@ -89,6 +55,7 @@ export function NativeMap({
   const mapRef = useRef<MapView>(null);
   const isMapReady = useRef(false);
   const region = useMemo(() => createRegion({lat, lon}), [lat, lon]);
+  const [hemispheres, setHemispheres] = useState(findVisibleHemispheres(region));
   const center = {latitude: lat, longitude: lon};
 
   useEffect(() => {
@@ -101,6 +68,10 @@ export function NativeMap({
     isMapReady.current = true;
   }
 
+  function handleRegionChangeComplete(newRegion: Region): void {
+    setHemispheres(findVisibleHemispheres(newRegion));
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -109,6 +80,7 @@ export function NativeMap({
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       onMapReady={handleMapReady}
+      onRegionChangeComplete={handleRegionChangeComplete}
       // The padding keeps the provider's logo and legal link clear of the player.
       mapPadding={{...insets, left: 8, right: 8}}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
@@ -123,8 +95,8 @@ export function NativeMap({
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}>
       <DaySidePolygons time={time} />
-      {ovals.map(oval => (
-        <BandPolygons key={oval.hemisphere} oval={oval} isStale={isStale} />
+      {hemispheres.map(hemisphere => (
+        <BandPolygons key={hemisphere} oval={getOval(hemisphere)} isStale={isStale} />
       ))}
       <Circle
         // A new key adds the circle again after the bands have changed, which keeps it above them on Apple Maps.

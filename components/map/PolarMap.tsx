@@ -16,7 +16,7 @@ import {
   rotatePoint,
   unprojectPoint,
 } from 'domain/map/projection';
-import {frameViewport, type Framing, type MapInsets} from 'domain/map/viewport';
+import {frameViewport, type Framing, type MapInsets, OVAL_CENTERS} from 'domain/map/viewport';
 import type {Coordinates} from 'domain/sphere';
 import {PALETTE} from 'theme/colors';
 
@@ -58,9 +58,10 @@ function FramedPolarMap({
   const {hemisphere} = oval;
   const visiblePin = pin && getHemisphere(pin) === hemisphere ? pin : null;
   const [rotation] = useState(computeNorthUpRotation(pin?.lon ?? 0, hemisphere));
+  const ovalCenter = rotatePoint(projectCoordinates(OVAL_CENTERS[hemisphere], hemisphere), rotation);
   const pinPoint = visiblePin && rotatePoint(projectCoordinates(visiblePin, hemisphere), rotation);
   const {gesture, liveViewport, drawnViewport} = useViewportGestures({
-    initialViewport: frameViewport(framing, pinPoint, {width, height, insets}),
+    initialViewport: frameViewport(framing, ovalCenter, pinPoint, {width, height, insets}),
     width,
     height,
     isMovable,

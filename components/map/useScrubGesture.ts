@@ -3,8 +3,11 @@ import {type ComposedGesture, useCompetingGestures, usePanGesture, useTapGesture
 import {clamp, Easing, type SharedValue, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {convertToFrameIndex, convertToTrackFraction} from 'domain/map/timeline';
+import {convertToFrameIndex, convertToTrackFraction, LIVE_FRAME_INDEX} from 'domain/map/timeline';
 import {type OvalPlayer, PLAYBACK_INTERVAL_MS} from 'hooks/useOvalPlayer';
+
+/** Frames are a few points apart, so a tap this near to the live frame selects it. */
+const LIVE_SNAP_FRAME_COUNT = 3;
 
 interface TrackLayout {
   /** The distance from the left edge of the gesture's view to the start of the track. */
@@ -51,7 +54,8 @@ export function useScrubGesture(player: OvalPlayer, {left, width}: TrackLayout):
 
   function handleTap({x}: {x: number}): void {
     'worklet';
-    scheduleOnRN(seekFrame, convertToFrameIndex((x - left) / width));
+    const index = convertToFrameIndex((x - left) / width);
+    scheduleOnRN(seekFrame, Math.abs(index - LIVE_FRAME_INDEX) <= LIVE_SNAP_FRAME_COUNT ? LIVE_FRAME_INDEX : index);
   }
 
   const pan = usePanGesture({

@@ -1,13 +1,16 @@
 /** The band geometry that both maps, Planning and the oval widget draw. */
-import {bisectRight} from 'd3-array';
 import {contours} from 'd3-contour';
 
 import {getColumnCount, type ProbabilityField, sampleGridField, sampleModelField} from 'domain/map/probabilityField';
 import type {Hemisphere, Point, Ring} from 'domain/map/projection';
+import {simplifyRing, smoothRing} from 'domain/map/rings';
 import type {OvalGrid} from 'domain/oval';
 
 /** The lowest probability of each band, in ascending order. */
 export const BAND_THRESHOLDS = [5, 10, 25, 50, 75];
+
+/** In lattice steps. Marching squares leaves pairs of nearly equal points, which would show as corners. */
+const MIN_POINT_SPACING = 0.6;
 
 /** The area where the probability is at least `minProbability`. It contains every higher band. */
 export interface Band {
@@ -22,9 +25,8 @@ export interface OvalBands {
   bands: Band[];
 }
 
-/** Returns the index of the highest band that contains `probability`, or -1 below the lowest threshold. */
-export function findBandIndex(probability: number): number {
-  return bisectRight(BAND_THRESHOLDS, probability) - 1;
+function hasArea(ring: Ring): boolean {
+  return ring.length >= 3;
 }
 
 function traceBands(field: ProbabilityField): Band[] {
@@ -39,9 +41,14 @@ function traceBands(field: ProbabilityField): Band[] {
     return [(position[0] - 0.5) * step - radius, (position[1] - 0.5) * step - radius];
   }
 
+  function convertToRing(positions: number[][]): Ring {
+    return smoothRing(simplifyRing(positions.slice(1).map(convertToPoint), MIN_POINT_SPACING * step));
+  }
+
   return BAND_THRESHOLDS.map(minProbability => {
     const {coordinates} = generator.contour(logValues, Math.log1p(minProbability));
-    return {minProbability, polygons: coordinates.map(rings => rings.map(ring => ring.slice(1).map(convertToPoint)))};
+    const polygons = coordinates.map(rings => rings.map(convertToRing)).filter(([exterior]) => hasArea(exterior));
+    return {minProbability, polygons: polygons.map(rings => rings.filter(hasArea))};
   });
 }
 

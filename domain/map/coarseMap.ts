@@ -2,7 +2,7 @@
 import type {OvalBands} from 'domain/map/bands';
 import {createLand} from 'domain/map/geography';
 import {createPolarProjection, type Hemisphere, type Point, type Ring} from 'domain/map/projection';
-import {projectRings} from 'domain/map/rings';
+import {projectRings, simplifyRing} from 'domain/map/rings';
 import {memoizeByKey} from 'utils/memoizeByKey';
 
 /** The map is the disc inscribed in a square with this side. Coordinates are integers, with y pointing down. */
@@ -20,17 +20,6 @@ export interface CoarseMap {
   land: Ring[];
   /** One list of rings per entry of BAND_THRESHOLDS, in drawing order. */
   bands: Ring[][];
-}
-
-function simplifyRing(ring: Ring, pointSpacing: number): Ring {
-  const keptPoints = [ring[0]];
-  for (const point of ring) {
-    const [lastX, lastY] = keptPoints[keptPoints.length - 1];
-    if (Math.hypot(point[0] - lastX, point[1] - lastY) >= pointSpacing) {
-      keptPoints.push(point);
-    }
-  }
-  return keptPoints;
 }
 
 function scalePoint([x, y]: Point): Point {

@@ -8,8 +8,8 @@ import type {Polygon, Position} from 'geojson';
 
 import type {Band} from 'domain/map/bands';
 import {createDaySide} from 'domain/map/geography';
-import {type Hemisphere, type Point, type Ring, unprojectPoint} from 'domain/map/projection';
-import {projectRings} from 'domain/map/rings';
+import {type Hemisphere, type Point, unprojectPoint} from 'domain/map/projection';
+import {projectRings, subdivideRing} from 'domain/map/rings';
 import {RADIANS_PER_DEGREE} from 'domain/sphere';
 
 export const MAX_STRIP_WIDTH = 60;
@@ -47,17 +47,6 @@ function cutIntoStrips(polygon: Polygon): Strip[] {
   });
 }
 
-/** One step of Chaikin's algorithm, which converges on the curve that the polar map draws. */
-function smoothRing(ring: Ring): Ring {
-  return ring.flatMap((point, index): Point[] => {
-    const next = ring[(index + 1) % ring.length];
-    return [
-      [0.75 * point[0] + 0.25 * next[0], 0.75 * point[1] + 0.25 * next[1]],
-      [0.25 * point[0] + 0.75 * next[0], 0.25 * point[1] + 0.75 * next[1]],
-    ];
-  });
-}
-
 export function createBandStrips(band: Band, hemisphere: Hemisphere): Strip[] {
   function convertToPosition(point: Point): Position {
     const {lat, lon} = unprojectPoint(point, hemisphere);
@@ -65,7 +54,7 @@ export function createBandStrips(band: Band, hemisphere: Hemisphere): Strip[] {
   }
   // d3-contour and d3-geo wind their rings in opposite directions.
   return band.polygons.flatMap(rings =>
-    cutIntoStrips(createPolygon(rings.map(ring => smoothRing(ring).map(convertToPosition).reverse()))),
+    cutIntoStrips(createPolygon(rings.map(ring => subdivideRing(ring).map(convertToPosition).reverse()))),
   );
 }
 

@@ -1,5 +1,6 @@
 /** The part of the polar plane that a map shows. Functions marked as worklets also run in gesture callbacks. */
-import type {Point} from 'domain/map/projection';
+import type {Hemisphere, Point} from 'domain/map/projection';
+import type {Coordinates} from 'domain/sphere';
 
 export interface Viewport {
   /** The offset of the pole from the center of the view, in points. */
@@ -24,29 +25,53 @@ export interface MapLayout {
   insets: MapInsets;
 }
 
+/** The approximate center of each oval, which lies near the corrected geomagnetic pole. */
+export const OVAL_CENTERS: Record<Hemisphere, Coordinates> = {north: {lat: 83, lon: -80}, south: {lat: -75, lon: 125}};
+
 export const MIN_SCALE = 1.5;
 export const MAX_SCALE = 24;
 
 /** The view's center stays within this many degrees of the pole. */
 const MAX_CENTER_DISTANCE = 90;
-/** The distances, in degrees, that a framing shows around the pole or the pin. */
-const OVAL_FRAMING_RADIUS = 44;
+/** The distances, in degrees, that a framing shows around the oval's center or the pin. */
+const OVAL_FRAMING_RADIUS = 37;
 const PIN_FRAMING_RADIUS = 22;
 const PIN_MARGIN = 11;
 
-/** `pinPoint` is in the rotated polar plane, straight above or below the pole. */
-export function frameViewport(framing: Framing, pinPoint: Point | null, {width, height, insets}: MapLayout): Viewport {
-  const openHeight = height - insets.top - insets.bottom;
-  const openCenterY = (insets.top - insets.bottom) / 2;
-  const pinY = pinPoint?.[1] ?? 0;
-  if (framing === 'pin' && pinPoint !== null) {
-    const scale = Math.max(MIN_SCALE, Math.min(width, openHeight) / (2 * PIN_FRAMING_RADIUS));
-    return {x: 0, y: openCenterY - scale * pinY, scale};
+interface Disc {
+  center: Point;
+  radius: number;
+}
+
+function selectDiscs(framing: Framing, ovalCenter: Point, pinPoint: Point | null): Disc[] {
+  const ovalDisc = {center: ovalCenter, radius: OVAL_FRAMING_RADIUS};
+  if (pinPoint === null) {
+    return [ovalDisc];
   }
-  const minY = Math.min(-OVAL_FRAMING_RADIUS, pinY - PIN_MARGIN);
-  const maxY = Math.max(OVAL_FRAMING_RADIUS, pinY + PIN_MARGIN);
-  const scale = Math.max(MIN_SCALE, Math.min(width / (2 * OVAL_FRAMING_RADIUS), openHeight / (maxY - minY)));
-  return {x: 0, y: openCenterY - (scale * (minY + maxY)) / 2, scale};
+  return framing === 'pin'
+    ? [{center: pinPoint, radius: PIN_FRAMING_RADIUS}]
+    : [ovalDisc, {center: pinPoint, radius: PIN_MARGIN}];
+}
+
+function measureDiscs(discs: Disc[], axisIndex: 0 | 1): {middle: number; span: number} {
+  const min = Math.min(...discs.map(({center, radius}) => center[axisIndex] - radius));
+  const max = Math.max(...discs.map(({center, radius}) => center[axisIndex] + radius));
+  return {middle: (min + max) / 2, span: max - min};
+}
+
+/** Fits the framed area between the insets. Both points are in the rotated polar plane. */
+export function frameViewport(
+  framing: Framing,
+  ovalCenter: Point,
+  pinPoint: Point | null,
+  {width, height, insets}: MapLayout,
+): Viewport {
+  const discs = selectDiscs(framing, ovalCenter, pinPoint);
+  const horizontal = measureDiscs(discs, 0);
+  const vertical = measureDiscs(discs, 1);
+  const openHeight = height - insets.top - insets.bottom;
+  const scale = Math.max(MIN_SCALE, Math.min(width / horizontal.span, openHeight / vertical.span));
+  return {x: -scale * horizontal.middle, y: (insets.top - insets.bottom) / 2 - scale * vertical.middle, scale};
 }
 
 function limitCenter({x, y, scale}: Viewport): Viewport {

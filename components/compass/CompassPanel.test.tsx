@@ -1,0 +1,109 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
+
+import * as direction from 'content/direction';
+import {changeAppState, createAppServices, flushPendingWork, renderApp} from 'tests/renderApp';
+
+async function openCompass(settings = {}) {
+  const services = await createAppServices(settings);
+  await renderApp(services, 'map?view=compass');
+  return services;
+}
+
+async function emitHeading(services, degrees, reference = 'true') {
+  await act(() => services.heading.listeners.emitValue({degrees, reference, isAccurate: true}));
+}
+
+it('guides the turn towards the aurora and gives its elevation', async () => {
+  const services = await openCompass();
+
+  await emitHeading(services, 60);
+
+  expect(screen.getByRole('heading', {name: 'Turn left 60°'})).toBeOnTheScreen();
+  expect(screen.getByText('About two fists above the horizon')).toBeOnTheScreen();
+});
+
+it('colors 16 sectors by their intensity', async () => {
+  await openCompass();
+
+  const fills = screen.getAllByTestId('compass-sector').map(sector => sector.props.fill);
+  expect(fills).toHaveLength(16);
+  expect(fills[0]).not.toEqual(fills[8]);
+});
+
+it('adds the declination of the selected location to a magnetic heading', async () => {
+  const services = await openCompass({scenario: 'southernHemisphere'});
+
+  await emitHeading(services, 90, 'magnetic');
+
+  expect(screen.getByText('Turn right 75°')).toBeOnTheScreen();
+});
+
+it('turns the dial across north by the shorter way', async () => {
+  const services = await openCompass();
+
+  await emitHeading(services, 10);
+  await emitHeading(services, 350);
+
+  await waitFor(
+    () => expect(getAnimatedStyle(screen.getByTestId('compass-face')).transform).toEqual([{rotate: '10deg'}]),
+    {timeout: 10_000},
+  );
+});
+
+it('plays one haptic tick per alignment', async () => {
+  const services = await openCompass();
+
+  for (const degrees of [358, 12, 2, 90, 0]) {
+    await emitHeading(services, degrees);
+  }
+
+  expect(services.haptics.tickCount).toBe(2);
+});
+
+it('does not re-render the screen on a heading update', async () => {
+  // The dial and the direction cards call formatCompassPoint on every render.
+  const formatCompassPoint = jest.spyOn(direction, 'formatCompassPoint');
+  const services = await openCompass();
+  expect(formatCompassPoint).toHaveBeenCalled();
+  formatCompassPoint.mockClear();
+
+  await emitHeading(services, 90);
+
+  expect(screen.getByText('Turn left 90°')).toBeOnTheScreen();
+  expect(formatCompassPoint).not.toHaveBeenCalled();
+});
+
+it('says where aurora would first appear when none is in range', async () => {
+  await openCompass({scenario: 'quiet'});
+
+  expect(screen.getByRole('heading', {name: 'No aurora in range'})).toBeOnTheScreen();
+  expect(screen.getByText('It would first appear to the north')).toBeOnTheScreen();
+});
+
+it('prompts for calibration when accuracy is low', async () => {
+  await openCompass({headingSensor: 'lowAccuracy'});
+
+  expect(screen.getByText(/figure of eight/)).toBeOnTheScreen();
+});
+
+it('shows cardinal labels and no turn without a sensor', async () => {
+  await openCompass({headingSensor: 'none'});
+
+  expect(screen.getAllByText(/^[NESW]$/)).toHaveLength(4);
+  expect(screen.queryByText(/^Turn/)).toBeNull();
+});
+
+it.each([
+  ['another tab opens', () => fireEvent.press(screen.getByLabelText('Now'))],
+  ['the map view opens', () => fireEvent.press(screen.getByRole('radio', {name: 'Map'}))],
+  ['the app enters the background', () => changeAppState('background')],
+])('stops the sensor when %s', async (_description, leaveCompass) => {
+  const services = await openCompass();
+  expect(services.heading.listeners.size).toBe(1);
+
+  await leaveCompass();
+  await flushPendingWork();
+
+  expect(services.heading.listeners.size).toBe(0);
+});
