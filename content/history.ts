@@ -34,18 +34,17 @@ export function composeYearTitle({year, measuredDayCount, stormDayCount}: YearSu
   return `${stormDayCount === 0 ? 'No storm days' : formatCount(stormDayCount, 'storm day')} in ${year}`;
 }
 
+export function describeReachedDays(dayCount: number): string {
+  return dayCount === 0 ? 'not reached on any day' : `reached on ${formatCount(dayCount, 'day')}`;
+}
+
 export function describeVisibleDays(summary: YearSummary, locationName: string, visibleKp: number | null): string {
   const {visibleDayCount, measuredDayCount} = summary;
   if (visibleKp === null || visibleDayCount === null) {
     return `${locationName}: too far from the poles for aurora at any Kp.`;
   }
-  const threshold = `${locationName} needs about Kp\u00a0${formatThresholdKp(visibleKp)}.`;
-  if (measuredDayCount === 0) {
-    return threshold;
-  }
-  return visibleDayCount === 0
-    ? `${threshold} No day reached that.`
-    : `${threshold} That was reached on ${formatCount(visibleDayCount, 'day')}.`;
+  const threshold = `${locationName} needs Kp\u00a0${formatThresholdKp(visibleKp)}`;
+  return measuredDayCount === 0 ? `${threshold}.` : `${threshold}, ${describeReachedDays(visibleDayCount)}.`;
 }
 
 export function describeMonthPeak(month: CalendarMonth, dailyKp: DailyKp): string {
@@ -71,7 +70,7 @@ export function composeDayReadout(date: IsoDate, maxKp: number | null): Readout 
 }
 
 export function describeStormPeak({date, peakKp}: TimelineEntry): string {
-  return `${formatIsoDate(date, 'd MMM')}, peak Kp ${formatKp(peakKp)}`;
+  return `${formatIsoDate(date, 'd MMM')}, peak Kp\u00a0${formatKp(peakKp)}`;
 }
 
 /** DONKI has no description field, so this is composed from the duration and the linked causes. */

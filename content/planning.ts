@@ -49,7 +49,8 @@ function describeDarkness(night: StayNight, {formatTime}: Formatter): string {
 
 /** `formatter` must use the destination's time zone. */
 export function describeNightSky(night: StayNight, formatter: Formatter): string {
-  return `${describeDarkness(night, formatter)} ${capitalizeText(describeMoonPhase(night.moon))}.`;
+  const moonPhase = capitalizeText(describeMoonPhase(night.moon)).replace(' ', '\u00a0');
+  return `${describeDarkness(night, formatter)} ${moonPhase}.`;
 }
 
 /** Spoken by screen readers. */
@@ -88,9 +89,12 @@ export function composeStayTitle({firstNightDate, nightCount}: Schedule, today: 
 }
 
 export function composeOddsTitle({visible, yearCount}: StayOdds): string {
-  return visible
-    ? `Active enough in ${visible.reachedYearCount} of ${formatCount(yearCount, 'year')}`
-    : 'Too far from the aurora';
+  if (visible === null) {
+    return 'Too far from the aurora';
+  }
+  return yearCount === 0
+    ? 'No record of these dates'
+    : `Active enough in ${visible.reachedYearCount} of ${formatCount(yearCount, 'year')}`;
 }
 
 export function describeOddsBasis({darkNightCount}: StayOdds, nightCount: number): string {

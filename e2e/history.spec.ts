@@ -4,7 +4,7 @@ import {expect, test} from 'e2e/fixtures';
 const STATES = [
   {name: 'offline', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'Offline. Storm days are listed'},
   {name: 'failing', settings: {scenario: 'allFeedsFailing'}, expectedText: 'NASA is not answering'},
-  {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'No data for this month'},
+  {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Loading recent days'},
 ];
 
 async function chooseOptions(page, ...labels) {

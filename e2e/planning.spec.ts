@@ -31,17 +31,18 @@ test('Planning a stay in Tromsø @layout', async ({app, page}) => {
   await app.saveScreenshot('planning');
   await pressButton(page, 'Add a night', 9);
   await page.getByRole('radio', {name: '8 March, 9.0 dark hours, new moon'}).click();
+  await app.saveScreenshot('planning-stay');
   await app.scrollToEnd();
   await app.saveScreenshot('planning-end');
 });
 
 test('Planning shows a free user a preview that leads to Paywall @layout', async ({app, page}) => {
   await app.openPath('/planning');
-  await expect(page.getByText('This is an example trip')).toBeVisible();
+  await expect(page.getByText('Try this example trip')).toBeVisible();
   await app.saveScreenshot('planning-preview');
   await app.scrollToEnd();
   await app.saveScreenshot('planning-preview-end');
-  await page.getByRole('button', {name: 'Example plan'}).click({position: {x: 60, y: 20}});
+  await pressButton(page, 'Destination');
   await expect(page).toHaveURL(/paywall/);
 });
 

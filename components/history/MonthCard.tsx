@@ -3,10 +3,11 @@ import Svg from 'react-native-svg';
 
 import {Card} from 'components/content/Card';
 import {RoundButton} from 'components/content/RoundButton';
+import {Skeleton} from 'components/content/Skeleton';
 import {Column, MeasuredWidth, Row} from 'components/core';
 import {MonthChart, VisibleKpLine} from 'components/history/MonthChart';
 import {BodyText, CaptionText} from 'components/text';
-import {describeMonthPeak, formatCount, formatMonth} from 'content/history';
+import {describeMonthPeak, describeReachedDays, formatMonth} from 'content/history';
 import {
   addMonths,
   type CalendarMonth,
@@ -16,16 +17,22 @@ import {
   isMonthBefore,
 } from 'domain/history/calendar';
 
+/** The chart and its legend. */
+const SKELETON_HEIGHT = 170;
+
 interface MonthCardProps {
   month: CalendarMonth;
   lastMonth: CalendarMonth;
   dailyKp: DailyKp;
   visibleKp: number | null;
+  isLoading: boolean;
   onSelectMonth: (month: CalendarMonth) => void;
 }
 
-export function MonthCard({month, lastMonth, dailyKp, visibleKp, onSelectMonth}: MonthCardProps): ReactNode {
+export function MonthCard({month, lastMonth, dailyKp, visibleKp, isLoading, onSelectMonth}: MonthCardProps): ReactNode {
   const title = formatMonth(month);
+  const hasMeasuredDays = dailyKp.some(kp => kp !== null);
+  const hasSkeleton = isLoading && !hasMeasuredDays;
 
   function handlePrevious(): void {
     onSelectMonth(addMonths(month, -1));
@@ -48,7 +55,9 @@ export function MonthCard({month, lastMonth, dailyKp, visibleKp, onSelectMonth}:
           <BodyText role="heading" weight="bold" align="center">
             {title}
           </BodyText>
-          <CaptionText align="center">{describeMonthPeak(month, dailyKp)}</CaptionText>
+          <CaptionText align="center">
+            {hasSkeleton ? 'Loading recent days' : describeMonthPeak(month, dailyKp)}
+          </CaptionText>
         </Column>
         <RoundButton
           icon="chevron-forward"
@@ -57,15 +66,19 @@ export function MonthCard({month, lastMonth, dailyKp, visibleKp, onSelectMonth}:
           onPress={handleNext}
         />
       </Row>
-      <MeasuredWidth>
-        {width => <MonthChart key={title} month={month} dailyKp={dailyKp} visibleKp={visibleKp} width={width} />}
-      </MeasuredWidth>
-      {visibleKp !== null && dailyKp.some(kp => kp !== null) && (
+      {hasSkeleton ? (
+        <Skeleton height={SKELETON_HEIGHT} color="surface.raised" />
+      ) : (
+        <MeasuredWidth>
+          {width => <MonthChart key={title} month={month} dailyKp={dailyKp} visibleKp={visibleKp} width={width} />}
+        </MeasuredWidth>
+      )}
+      {visibleKp !== null && hasMeasuredDays && (
         <Row gap={6}>
           <Svg width={18} height={4}>
             <VisibleKpLine x1={0} x2={18} y={2} />
           </Svg>
-          <CaptionText>{`Visible here, reached on ${formatCount(countDaysAtKp(dailyKp, visibleKp), 'day')}`}</CaptionText>
+          <CaptionText>{`Visible here, ${describeReachedDays(countDaysAtKp(dailyKp, visibleKp))}`}</CaptionText>
         </Row>
       )}
     </Card>

@@ -13,6 +13,7 @@ interface YearCardProps {
   selectedMonth: CalendarMonth;
   locationName: string;
   visibleKp: number | null;
+  isLoading: boolean;
   onSelectMonth: (month: CalendarMonth) => void;
 }
 
@@ -29,7 +30,14 @@ function StormLegend(): ReactNode {
   );
 }
 
-export function YearCard({summary, selectedMonth, locationName, visibleKp, onSelectMonth}: YearCardProps): ReactNode {
+export function YearCard({
+  summary,
+  selectedMonth,
+  locationName,
+  visibleKp,
+  isLoading,
+  onSelectMonth,
+}: YearCardProps): ReactNode {
   const {missingDayCount, months} = summary;
   return (
     <Card title={composeYearTitle(summary)} gap={10}>
@@ -40,7 +48,7 @@ export function YearCard({summary, selectedMonth, locationName, visibleKp, onSel
       </MeasuredWidth>
       <StormLegend />
       <SecondaryText color="text">{describeVisibleDays(summary, locationName, visibleKp)}</SecondaryText>
-      {missingDayCount > 0 && (
+      {missingDayCount > 0 && !isLoading && (
         <SecondaryText>{`No data for ${formatCount(missingDayCount, 'day')} of this year.`}</SecondaryText>
       )}
     </Card>

@@ -26,6 +26,8 @@ interface SavedDestinationsProps {
 interface DestinationFieldProps {
   value: NamedLocation;
   onChange: (location: NamedLocation) => void;
+  /** When set, it is called instead of opening the picker. */
+  onLockedPress?: () => void;
 }
 
 function SavedDestinations({onSelect}: SavedDestinationsProps): ReactNode {
@@ -51,7 +53,7 @@ function SavedDestinations({onSelect}: SavedDestinationsProps): ReactNode {
   return <ListSection title="Your locations">{locations.map(renderLocation)}</ListSection>;
 }
 
-export function DestinationField({value, onChange}: DestinationFieldProps): ReactNode {
+export function DestinationField({value, onChange, onLockedPress}: DestinationFieldProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [isPickerOpen, openPicker, closePicker] = useDisclosure();
 
@@ -62,7 +64,12 @@ export function DestinationField({value, onChange}: DestinationFieldProps): Reac
 
   return (
     <>
-      <FieldButton icon="search" label="Destination" value={formatDestination(value)} onPress={openPicker} />
+      <FieldButton
+        icon="search"
+        label="Destination"
+        value={formatDestination(value)}
+        onPress={onLockedPress ?? openPicker}
+      />
       {isPickerOpen && (
         <Modal
           transparent

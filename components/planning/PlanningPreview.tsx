@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {Pressable} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActionButton} from 'components/content/ActionButton';
@@ -31,7 +30,7 @@ function createExampleTrip(currentTime: number): Trip {
   return {location: EXAMPLE_LOCATION, schedule: {...createSchedule(`${year}-${EXAMPLE_MONTH_AND_DAY}`), nightIndex: 2}};
 }
 
-/** The real planner with an example trip. A tap anywhere on it opens Paywall. */
+/** The real planner with an example trip. The controls of its destination and date open Paywall. */
 export function PlanningPreview(): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const insets = useSafeAreaInsets();
@@ -47,24 +46,16 @@ export function PlanningPreview(): ReactNode {
         <Notice
           icon="sparkles"
           iconColor="pro"
-          message="This is an example trip. Pro plans any place and date, with the odds since 1932."
+          message="Try this example trip. With Pro, you choose any place and date."
         />
-        <Pressable
-          role="button"
-          aria-label="Example plan for Tromsø in March"
-          accessibilityHint="Shows what Pro includes"
-          onPress={handleUnlock}>
-          <Column aria-hidden gap={GAP} style={{pointerEvents: 'none'}}>
-            <TripPlanner initialTrip={exampleTrip} />
-          </Column>
-        </Pressable>
+        <TripPlanner initialTrip={exampleTrip} onLockedPress={handleUnlock} />
       </ScrollContent>
       <Separator />
       <Column
         background="surface.tabBar"
         paddingHorizontal={SCREEN_MARGIN}
         style={{paddingTop: GAP, paddingBottom: Math.max(GAP, insets.bottom)}}>
-        <ActionButton icon="lock-open-outline" label="Plan your trip with Pro" onPress={handleUnlock} />
+        <ActionButton icon="lock-open-outline" label="Unlock with Pro" onPress={handleUnlock} />
       </Column>
     </>
   );

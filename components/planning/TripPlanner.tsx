@@ -1,5 +1,6 @@
 import {type ReactNode, useMemo} from 'react';
 import {useController, useForm} from 'react-hook-form';
+import {useWindowDimensions} from 'react-native';
 
 import {Column, Row} from 'components/core';
 import {DateTimeField} from 'components/planning/DateTimeField';
@@ -11,7 +12,9 @@ import {StayCard} from 'components/planning/StayCard';
 import type {NamedLocation} from 'domain/location';
 import {getScheduleTime, type Schedule} from 'domain/planning/schedule';
 import {computeStayNights} from 'domain/planning/stay';
-import {useHasLargeText} from 'hooks/useHasLargeText';
+
+/** With less room than this at the default text size, the date moves below the destination. */
+const MIN_DESTINATION_WIDTH = 170;
 
 export interface Trip {
   location: NamedLocation;
@@ -20,11 +23,13 @@ export interface Trip {
 
 interface TripPlannerProps {
   initialTrip: Trip;
+  /** When set, the destination and the start date are fixed, and their controls call this instead. */
+  onLockedPress?: () => void;
 }
 
 /** The fields and cards of Planning. Place it in a column that has a gap. */
-export function TripPlanner({initialTrip}: TripPlannerProps): ReactNode {
-  const hasLargeText = useHasLargeText();
+export function TripPlanner({initialTrip, onLockedPress}: TripPlannerProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const {control} = useForm({defaultValues: initialTrip});
   const {value: location, onChange: handleLocationChange} = useController({control, name: 'location'}).field;
   const {value: schedule, onChange: handleScheduleChange} = useController({control, name: 'schedule'}).field;
@@ -37,18 +42,23 @@ export function TripPlanner({initialTrip}: TripPlannerProps): ReactNode {
   return (
     <>
       <Row gap={8} wrap>
-        <Column style={{flexGrow: 1, flexBasis: hasLargeText ? '100%' : 0}}>
-          <DestinationField value={location} onChange={handleLocationChange} />
+        <Column style={{flexGrow: 100, flexShrink: 1, flexBasis: MIN_DESTINATION_WIDTH * fontScale}}>
+          <DestinationField value={location} onChange={handleLocationChange} onLockedPress={onLockedPress} />
         </Column>
-        <Column style={{flexGrow: hasLargeText ? 1 : 0}}>
-          <DateTimeField location={location} value={schedule} onChange={handleScheduleChange} />
+        <Column style={{flexGrow: 1, flexShrink: 1}}>
+          <DateTimeField
+            location={location}
+            value={schedule}
+            onChange={handleScheduleChange}
+            onLockedPress={onLockedPress}
+          />
         </Column>
       </Row>
       <Simulation
         location={location}
         night={nights[nightIndex]}
         time={getScheduleTime(schedule, location.timeZone)}
-        onSelectLocation={handleLocationChange}
+        onSelectLocation={onLockedPress ?? handleLocationChange}
       />
       <StayCard location={location} nights={nights} schedule={schedule} onChange={handleScheduleChange} />
       {nights.some(night => night.darkness) ? (

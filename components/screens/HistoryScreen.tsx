@@ -38,7 +38,9 @@ export function HistoryScreen(): ReactNode {
   );
   const recordStorms = useMemo(() => findRecordStorms(archive), [archive]);
   const dailyKp = summary.months[month.monthIndex];
-  const isOutdated = month.year === lastMonth.year && (archiveStatus.isOffline || archiveStatus.hasEveryFeedFailed);
+  const isCurrentYear = month.year === lastMonth.year;
+  const isLoading = isCurrentYear && archiveStatus.isFetching;
+  const isOutdated = isCurrentYear && (archiveStatus.isOffline || archiveStatus.hasEveryFeedFailed);
 
   function handleMonthSelect(selectedMonth: CalendarMonth): void {
     setMonth(clampMonth(selectedMonth, lastMonth));
@@ -71,6 +73,7 @@ export function HistoryScreen(): ReactNode {
           selectedMonth={month}
           locationName={location.name}
           visibleKp={visibleKp}
+          isLoading={isLoading}
           onSelectMonth={handleMonthSelect}
         />
         <MonthCard
@@ -78,6 +81,7 @@ export function HistoryScreen(): ReactNode {
           lastMonth={lastMonth}
           dailyKp={dailyKp}
           visibleKp={visibleKp}
+          isLoading={isLoading}
           onSelectMonth={handleMonthSelect}
         />
         <StormTimeline
