@@ -17,7 +17,7 @@ function describeTrend({samples, updatedAt}: DisplayedSeries): string {
   const recentSamples = sliceWindow(samples, updatedAt, TREND_WINDOW_MS);
   const changeNt = recentSamples[recentSamples.length - 1].hp - recentSamples[0].hp;
   if (Math.abs(changeNt) < MIN_TREND_NT) {
-    return 'The field is steady';
+    return 'The field is calm';
   }
   return changeNt > 0 ? 'The field is rising' : 'The field is falling';
 }

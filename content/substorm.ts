@@ -35,7 +35,7 @@ export interface PhaseDescription {
 function describeQuiet({southwardMinutes, nextNightsideAt}: SubstormState): PhaseDescription {
   const headline = nextNightsideAt === null ? 'No substorm building' : 'No build-up in sight';
   if (!southwardMinutes) {
-    return {headline, detail: 'One usually needs 20 minutes or more of strongly south Bz.'};
+    return {headline, detail: 'A substorm usually needs 20 minutes or more of strongly south Bz.'};
   }
   const duration = formatDuration(southwardMinutes * MINUTE_MS);
   return {
@@ -71,7 +71,7 @@ export function describePhase({substorm, time}: Conditions, {formatTime}: Format
       };
     case 'Expansion':
       return {
-        headline: 'Substorm under way',
+        headline: 'Substorm under\u00a0way',
         detail: `It began at ${onsetTime}. The brightest part lasts about half an hour.`,
       };
     case 'Recovery':

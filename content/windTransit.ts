@@ -1,7 +1,8 @@
 /** The sentences of the L1 panel. */
 import type {Explanation} from 'content/explanations';
-import {formatNumber, type Formatter} from 'content/format';
-import type {WindTransit} from 'domain/windTransit';
+import {formatBz, formatNumber, type Formatter} from 'content/format';
+import type {Readout} from 'content/readout';
+import type {WindSegment, WindTransit} from 'domain/windTransit';
 
 const MOSTLY_FRACTION = 2 / 3;
 
@@ -19,11 +20,11 @@ export function describeArrival(transit: WindTransit | null, time: number, forma
   }
   return transit.arrivalAt >= time
     ? `This solar wind arrives at\u00a0${formatter.formatTime(transit.arrivalAt)}`
-    : `This solar wind arrived ${formatter.formatRecentTime(transit.arrivalAt)}`;
+    : 'This solar wind has arrived';
 }
 
 export function describeWindInTransit(transit: WindTransit | null): string {
-  const bzValues = transit?.segmentBz.filter(bz => bz !== null) ?? [];
+  const bzValues = transit?.segments.flatMap(segment => segment.bz ?? []) ?? [];
   if (bzValues.length === 0) {
     return 'No readings of the wind now on its way.';
   }
@@ -39,4 +40,12 @@ export function describeWindInTransit(transit: WindTransit | null): string {
 export function summarizeWindTransit(transit: WindTransit | null): string {
   const trip = transit ? ` The trip takes ${formatNumber(transit.travelMinutes)} minutes.` : '';
   return `Diagram of the solar wind between L1 and Earth.${trip} ${describeWindInTransit(transit)}`;
+}
+
+export function describeWindSegment({bz, arrivalAt}: WindSegment, {formatTime}: Formatter): Readout {
+  const label = `Arrives at about ${formatTime(arrivalAt)}`;
+  if (bz === null) {
+    return {label, value: 'No reading'};
+  }
+  return {label, value: `Bz ${formatBz(bz)} nT, ${bz < 0 ? 'south' : 'north'}`};
 }

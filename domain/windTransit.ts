@@ -8,12 +8,18 @@ import {MINUTE_MS} from 'utils/duration';
 
 const MAX_SEGMENT_COUNT = 30;
 
+export interface WindSegment {
+  /** The mean Bz. Null when the segment has no measurement. */
+  bz: number | null;
+  arrivalAt: number;
+}
+
 export interface WindTransit {
   travelMinutes: number;
   /** When the newest measured wind reaches Earth. It counts from the measurement, which is some minutes old. */
   arrivalAt: number;
-  /** The mean Bz of equal segments of the path, from L1 to Earth. Null where there is no measurement. */
-  segmentBz: (number | null)[];
+  /** Equal parts of the path, from L1 to Earth. */
+  segments: WindSegment[];
 }
 
 /** Moves all the wind at `windSpeed`. Returns null unless that is above 0. */
@@ -34,8 +40,12 @@ export function computeWindTransit(
   return {
     travelMinutes,
     arrivalAt: windSpeed.updatedAt + Math.round(travelMinutes) * MINUTE_MS,
-    segmentBz: range(segmentCount).map(
-      index => mean(sliceWindow(samplesInTransit, time - index * segmentMs, segmentMs), sample => sample.value) ?? null,
-    ),
+    segments: range(segmentCount).map(index => {
+      const measuredUntil = time - index * segmentMs;
+      return {
+        bz: mean(sliceWindow(samplesInTransit, measuredUntil, segmentMs), sample => sample.value) ?? null,
+        arrivalAt: Math.round(measuredUntil - segmentMs / 2 + travelMs),
+      };
+    }),
   };
 }

@@ -5,7 +5,7 @@ const STATES = [
   {name: 'overcast', settings: {scenario: 'overcast', locale: 'imperial'}, expectedText: 'clouded out'},
   {name: 'southern', settings: {scenario: 'southernHemisphere'}, expectedText: 'Tonight peaks'},
   {name: 'polar-summer', settings: {scenario: 'polarSummer'}, expectedText: 'No darkness until'},
-  {name: 'stale', settings: {scenario: 'frozenFeeds'}, expectedText: 'This solar wind arrived'},
+  {name: 'stale', settings: {scenario: 'frozenFeeds'}, expectedText: 'This solar wind has arrived'},
   {name: 'offline', settings: {scenario: 'offline'}, expectedText: 'Offline. Last updated'},
   {name: 'offline-without-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'You are offline'},
   {name: 'one-feed-failing', settings: {scenario: 'oneFeedFailing'}, expectedText: 'Could not update: cloud'},
@@ -43,6 +43,17 @@ for (const {card, section} of [
     await app.saveScreenshot(`forecast-section-${section}`);
   });
 }
+
+test('a vertical drag on the chart scrolls the screen', async ({app, page}) => {
+  await app.openPath('/forecast');
+  const {x, y} = await page.getByTestId('forecast-chart').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [{x: x + 150, y: y + 150}]});
+  for (const offsetY of [145, 130, 100, 70, 40]) {
+    await session.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [{x: x + 150, y: y + offsetY}]});
+  }
+  await expect.poll(() => page.getByTestId('forecast-screen').evaluate(view => view.scrollTop)).toBeGreaterThan(0);
+});
 
 test('Forecast: loading', async ({app, page}) => {
   await app.openPath('/forecast', {scenario: 'loading'});

@@ -13,6 +13,9 @@ const STATES = [
   {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Substorm Watch'},
 ];
 
+// The dial would otherwise be captured in the middle of its animation.
+test.beforeEach(({page}) => page.emulateMedia({reducedMotion: 'reduce'}));
+
 test('Substorm Watch in the Growth phase @layout', async ({app, page}) => {
   await app.openPath('/substorm');
   await expect(page.getByText('Onset in about')).toBeVisible();
@@ -26,6 +29,17 @@ test('Substorm Watch shows the values under a tap @layout', async ({app, page}) 
   await page.getByTestId('field-chart').tap({position: {x: 170, y: 60}});
   await expect(page.getByText(/^Hp \d+ nT · Bz/)).toBeVisible();
   await app.saveScreenshot('substorm-readout');
+});
+
+test('Substorm Watch with one hour of Bz, as on a first launch', async ({app, page}) => {
+  await page.clock.install();
+  await app.openPath('/substorm');
+  await expect(page.getByText('Onset in about')).toBeVisible();
+  // The stored six hours expire, and the next download holds one.
+  await page.clock.fastForward('07:30:00');
+  await expect(page.getByText('History builds up over time')).toBeVisible();
+  await app.scrollToEnd();
+  await app.saveScreenshot('substorm-first-launch');
 });
 
 test('Substorm Watch explains the phases', async ({app, page}) => {

@@ -4,13 +4,13 @@ import {type ReactNode, useMemo} from 'react';
 import Svg, {Circle} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
-import {CloudCell} from 'components/charts/CloudCell';
 import {DarkShading} from 'components/charts/DarkShading';
 import {KP_AXIS_WIDTH, KpAxis} from 'components/charts/KpAxis';
 import {type ChartScale, createKpScale} from 'components/charts/kpScale';
 import {NowMarker} from 'components/charts/NowMarker';
 import {TimeAxis, type TimeTick} from 'components/charts/TimeAxis';
 import {TouchReadout} from 'components/charts/TouchReadout';
+import {CloudStrip} from 'components/forecast/CloudStrip';
 import {KpPlot} from 'components/forecast/KpPlot';
 import {SectionHighlight} from 'components/forecast/SectionHighlight';
 import {describeForecastHour, formatNightTick, summarizeForecastChart} from 'content/forecast';
@@ -25,7 +25,6 @@ import {HOUR_MS} from 'utils/duration';
 const HEIGHT = 212;
 const PLOT = {top: 16, bottom: 190};
 const CLOUD_ROW = {y: 170, height: 15};
-const CLOUD_CELL_GAP = 0.8;
 const CLOUD_HIGHLIGHT_BOUNDS = {
   top: CLOUD_ROW.y - 5,
   height: CLOUD_ROW.height + 10,
@@ -58,7 +57,6 @@ export function ForecastChart({width, nights, isStale, isCloudHighlighted}: Fore
   const {time, liveKp, observer} = conditions;
   const {span} = timeline;
   const scaleTime = scaleLinear([span.start, span.end], [KP_AXIS_WIDTH, width]);
-  const cloudCellWidth = scaleTime(HOUR_MS) - scaleTime(0) - CLOUD_CELL_GAP;
 
   function getHourX(hourStart: number): number {
     return scaleTime(hourStart + HOUR_MS / 2);
@@ -89,15 +87,7 @@ export function ForecastChart({width, nights, isStale, isCloudHighlighted}: Fore
           scaleKp={scaleKp}
           isStale={isStale}
         />
-        {timeline.cloudHours.map(hour => (
-          <CloudCell
-            key={hour.time}
-            {...CLOUD_ROW}
-            x={scaleTime(hour.time)}
-            width={cloudCellWidth}
-            cloudTotal={hour.cloudTotal}
-          />
-        ))}
+        <CloudStrip {...CLOUD_ROW} timeline={timeline} scaleTime={scaleTime} />
         <NowMarker {...PLOT} x={scaleTime(time)} />
         <ChartLabel x={scaleTime(time)} y={PLOT.top - 6} anchor="middle" color="text">
           Now

@@ -10,6 +10,7 @@ import {describeNightDetails, describeNightWindow, formatNightName} from 'conten
 import type {NightOutlook} from 'domain/outlook';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
+import {useHasLargeText} from 'hooks/useHasLargeText';
 
 const MOON_RADIUS = 6;
 
@@ -27,35 +28,37 @@ interface NightsCardProps {
 function NightRow({night, name, isStale}: NightRowProps): ReactNode {
   const {conditions, location} = useConditions();
   const formatter = useFormatter(location.timeZone);
+  const hasLargeText = useHasLargeText();
   const windowText = describeNightWindow(night, conditions.time, formatter);
-  const details = describeNightDetails(night, conditions.time);
+  const details = night.darkness && describeNightDetails(night, conditions.time);
   return (
     <Column
       accessible
       role="group"
-      aria-label={`${name}: ${night.verdict ?? 'Unknown'}. ${windowText}. ${details}.`}
-      gap={2}>
-      <Row gap={8}>
-        <Column flex={1}>
-          <BodyText weight="bold" color={isStale ? 'text.stale' : 'text'}>
-            {name}
-          </BodyText>
-          <SecondaryText color={isStale ? 'text.stale' : 'text.muted'}>{windowText}</SecondaryText>
-        </Column>
-        <VerdictBadge verdict={night.verdict} isStale={isStale} />
-      </Row>
-      <Row gap={6}>
-        <Svg width={2 * MOON_RADIUS} height={2 * MOON_RADIUS} style={{flexShrink: 0}}>
-          <MoonDisc
-            x={MOON_RADIUS}
-            y={MOON_RADIUS}
-            radius={MOON_RADIUS}
-            moon={night.moon}
-            isSouthern={location.lat < 0}
-          />
-        </Svg>
-        <CaptionText color="text.stale">{details}</CaptionText>
-      </Row>
+      aria-label={`${name}: ${night.verdict ?? 'Unknown'}. ${windowText}.${details ? ` ${details}.` : ''}`}
+      gap={8}
+      style={hasLargeText ? {alignItems: 'flex-start'} : {flexDirection: 'row', alignItems: 'center'}}>
+      <Column style={{flexGrow: 1, flexShrink: 1, alignSelf: 'stretch'}}>
+        <BodyText weight="bold" color={isStale ? 'text.stale' : 'text'}>
+          {name}
+        </BodyText>
+        <SecondaryText color={isStale ? 'text.stale' : 'text.muted'}>{windowText}</SecondaryText>
+        {details !== null && (
+          <Row gap={6} style={{marginTop: 2}}>
+            <Svg width={2 * MOON_RADIUS} height={2 * MOON_RADIUS} style={{flexShrink: 0}}>
+              <MoonDisc
+                x={MOON_RADIUS}
+                y={MOON_RADIUS}
+                radius={MOON_RADIUS}
+                moon={night.moon}
+                isSouthern={location.lat < 0}
+              />
+            </Svg>
+            <CaptionText color="text.stale">{details}</CaptionText>
+          </Row>
+        )}
+      </Column>
+      <VerdictBadge verdict={night.verdict} isStale={isStale} />
     </Column>
   );
 }

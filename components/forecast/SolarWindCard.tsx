@@ -6,12 +6,7 @@ import {MeasuredWidth, Row} from 'components/core';
 import {WindTransitChart} from 'components/forecast/WindTransitChart';
 import {CaptionText, HeadingText, SecondaryText} from 'components/text';
 import {formatAge, formatBz, formatNumber} from 'content/format';
-import {
-  describeArrival,
-  describeWindInTransit,
-  summarizeWindTransit,
-  WIND_TRANSIT_EXPLANATION,
-} from 'content/windTransit';
+import {describeArrival, describeWindInTransit, WIND_TRANSIT_EXPLANATION} from 'content/windTransit';
 import {getFreshValue, type Reading} from 'domain/freshness';
 import {computeWindTransit} from 'domain/windTransit';
 import {useConditions} from 'hooks/useConditions';
@@ -56,8 +51,8 @@ export function SolarWindCard({isOffline}: SolarWindCardProps): ReactNode {
         <ExplanationButton explanation={WIND_TRANSIT_EXPLANATION} caption={age} style={{marginVertical: -GAP}} />
       }>
       <SecondaryText style={{marginTop: -10}}>{describeWindInTransit(transit)}</SecondaryText>
-      <MeasuredWidth accessible role="img" aria-label={summarizeWindTransit(transit)}>
-        {width => <WindTransitChart width={width} transit={transit} isStale={isStale(bz)} />}
+      <MeasuredWidth>
+        {width => <WindTransitChart width={width} transit={transit} formatter={formatter} isStale={isStale(bz)} />}
       </MeasuredWidth>
       <Row justify="space-between" wrap style={{columnGap: GAP}}>
         <WindValue

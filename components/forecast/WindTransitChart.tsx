@@ -3,8 +3,11 @@ import type {ReactNode} from 'react';
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
-import {formatNumber} from 'content/format';
-import type {WindTransit} from 'domain/windTransit';
+import {TouchReadout} from 'components/charts/TouchReadout';
+import {formatNumber, type Formatter} from 'content/format';
+import type {Readout} from 'content/readout';
+import {describeWindSegment, summarizeWindTransit} from 'content/windTransit';
+import type {WindSegment, WindTransit} from 'domain/windTransit';
 import {CHART_COLORS} from 'theme/charts';
 import {PALETTE} from 'theme/colors';
 
@@ -22,17 +25,28 @@ const getSouthOpacity = scaleLinear([0, -10], [0.45, 1]).clamp(true);
 interface WindTransitChartProps {
   width: number;
   transit: WindTransit | null;
+  formatter: Formatter;
   isStale: boolean;
 }
 
 /** The Sun, L1 and Earth, with one bar for each segment of the wind between the last two. */
-export function WindTransitChart({width, transit, isStale}: WindTransitChartProps): ReactNode {
+export function WindTransitChart({width, transit, formatter, isStale}: WindTransitChartProps): ReactNode {
   const earthX = width - BODY_RADIUS - 1;
   const pathWidth = earthX - BODY_RADIUS - 6 - PATH_START_X;
+  const segments = transit?.segments ?? [];
+  const segmentWidth = pathWidth / segments.length;
 
-  function renderSegment(bz: number | null, index: number, segments: unknown[]): ReactNode {
-    const segmentWidth = pathWidth / segments.length;
-    const centerX = PATH_START_X + (index + 0.5) * segmentWidth;
+  function getSegmentX(segment: WindSegment): number {
+    return PATH_START_X + (segments.indexOf(segment) + 0.5) * segmentWidth;
+  }
+
+  function describeSegment(segment: WindSegment): Readout {
+    return describeWindSegment(segment, formatter);
+  }
+
+  function renderSegment(segment: WindSegment, index: number): ReactNode {
+    const {bz} = segment;
+    const centerX = getSegmentX(segment);
     if (bz === null) {
       return <Circle key={index} cx={centerX} cy={CENTER_Y} r={1} fill={PALETTE['text.stale']} />;
     }
@@ -55,25 +69,34 @@ export function WindTransitChart({width, transit, isStale}: WindTransitChartProp
   }
 
   return (
-    <Svg width={width} height={HEIGHT}>
-      <Circle cx={BODY_RADIUS} cy={CENTER_Y} r={BODY_RADIUS} fill={PALETTE[CHART_COLORS.sun]} />
-      <ChartLabel x={BODY_RADIUS} y={LABEL_Y} anchor="middle">
-        Sun
-      </ChartLabel>
-      <Path d={`M${L1_X - 8} ${CENTER_Y}l8 -8l8 8l-8 8Z`} fill={PALETTE.text} />
-      <ChartLabel x={L1_X} y={LABEL_Y} anchor="middle">
-        L1
-      </ChartLabel>
-      {transit?.segmentBz.map(renderSegment)}
-      {transit && (
-        <ChartLabel x={PATH_START_X + pathWidth / 2} y={LABEL_Y} anchor="middle" color="text.muted">
-          {`${formatNumber(transit.travelMinutes)} min trip`}
+    <TouchReadout
+      summary={summarizeWindTransit(transit)}
+      items={segments}
+      getItemX={getSegmentX}
+      describeItem={describeSegment}
+      width={width}
+      cursorHeight={2 * CENTER_Y}
+      testID="wind-chart">
+      <Svg width={width} height={HEIGHT}>
+        <Circle cx={BODY_RADIUS} cy={CENTER_Y} r={BODY_RADIUS} fill={PALETTE[CHART_COLORS.sun]} />
+        <ChartLabel x={BODY_RADIUS} y={LABEL_Y} anchor="middle">
+          Sun
         </ChartLabel>
-      )}
-      <Circle cx={earthX} cy={CENTER_Y} r={BODY_RADIUS} fill={PALETTE[CHART_COLORS.earth]} />
-      <ChartLabel x={width} y={LABEL_Y} anchor="end">
-        Earth
-      </ChartLabel>
-    </Svg>
+        <Path d={`M${L1_X - 8} ${CENTER_Y}l8 -8l8 8l-8 8Z`} fill={PALETTE.text} />
+        <ChartLabel x={L1_X} y={LABEL_Y} anchor="middle">
+          L1
+        </ChartLabel>
+        {segments.map(renderSegment)}
+        {transit && (
+          <ChartLabel x={PATH_START_X + pathWidth / 2} y={LABEL_Y} anchor="middle" color="text.muted">
+            {`${formatNumber(transit.travelMinutes)} min trip`}
+          </ChartLabel>
+        )}
+        <Circle cx={earthX} cy={CENTER_Y} r={BODY_RADIUS} fill={PALETTE[CHART_COLORS.earth]} />
+        <ChartLabel x={width} y={LABEL_Y} anchor="end">
+          Earth
+        </ChartLabel>
+      </Svg>
+    </TouchReadout>
   );
 }

@@ -14,7 +14,7 @@ import {CHART_COLORS} from 'theme/charts';
 import {type ColorToken, PALETTE} from 'theme/colors';
 
 const BAR_WIDTH_FRACTION = 0.66;
-const HISTORY_NOTE_WIDTH = 150;
+const HISTORY_NOTE_WIDTH = 156;
 
 interface BzPlotProps {
   timeline: SubstormTimeline;
@@ -41,7 +41,7 @@ export function BzPlot({timeline: {span, bins, bzSamples}, scaleTime, top, botto
 
   return (
     <>
-      <Line x1={0} x2={scaleTime(span.end)} y1={scaleBz(0)} y2={scaleBz(0)} stroke={PALETTE.divider} />
+      <Line x1={0} x2={scaleTime(newest?.time ?? span.end)} y1={scaleBz(0)} y2={scaleBz(0)} stroke={PALETTE.divider} />
       {renderBars(
         bars.filter(bar => bar.value >= 0),
         CHART_COLORS.bzNorth,
@@ -52,7 +52,7 @@ export function BzPlot({timeline: {span, bins, bzSamples}, scaleTime, top, botto
       )}
       {emptyWidth >= HISTORY_NOTE_WIDTH && (
         <ChartLabel x={emptyWidth / 2} y={Math.min(scaleBz(0) + 18, bottom)} anchor="middle">
-          {newest ? 'Fills in as the app watches' : 'No Bz in the last 6 hours'}
+          {newest ? 'History builds up over time' : 'No Bz in the last 6 hours'}
         </ChartLabel>
       )}
       {newest && (

@@ -8,6 +8,7 @@ import {describeField} from 'content/magnetometer';
 import {computeSubstormTimeline} from 'domain/substormTimeline';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
+import {CHART_COLORS} from 'theme/charts';
 
 interface FieldCardProps {
   isOffline: boolean;
@@ -43,7 +44,7 @@ export function FieldCard({isOffline}: FieldCardProps): ReactNode {
       </MeasuredWidth>
       {timeline.rises.length > 0 && (
         <Row aria-hidden gap={4}>
-          <Icon name="triangle" size={10} color="text.stale" />
+          <Icon name="triangle" size={10} color={CHART_COLORS.hpRise} />
           <CaptionText color="text.stale">Sudden rise on the night side</CaptionText>
         </Row>
       )}

@@ -21,7 +21,7 @@ const HEIGHT = 208;
 const HP_ROW = {top: 6, bottom: 104};
 const BZ_ROW = {top: 126, bottom: 182};
 /** The room right of the plots for the newest values. */
-const VALUE_LABEL_WIDTH = 50;
+const VALUE_LABEL_WIDTH = 54;
 const TICK_INTERVAL_MS = 2 * HOUR_MS;
 /** The last hour tick keeps this distance from the "Now" tick. */
 const MIN_TICK_AGE_MS = 75 * MINUTE_MS;

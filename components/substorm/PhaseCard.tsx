@@ -40,7 +40,7 @@ export function PhaseCard({isOffline}: PhaseCardProps): ReactNode {
           {headline}
         </TitleText>
         {phase !== 'Unknown' && (
-          <SecondaryText color={isStale ? 'text.muted' : 'text'} weight="bold">
+          <SecondaryText color={isStale ? 'text.muted' : 'text'}>
             {composeSubstormAdvice(conditions, location.timeZone, formatter)}
           </SecondaryText>
         )}

@@ -1,5 +1,5 @@
 import {scaleSqrt} from 'd3-scale';
-import {arc} from 'd3-shape';
+import {pointRadial} from 'd3-shape';
 import {type ReactNode, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {type SharedValue, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import Svg, {Path} from 'react-native-svg';
 import {Column} from 'components/core';
 import {CaptionText, TitleText} from 'components/text';
 import {formatNumber} from 'content/format';
+import {RADIANS_PER_DEGREE} from 'domain/sphere';
 import {type ColorToken, PALETTE} from 'theme/colors';
 
 const DIAMETER = 132;
@@ -45,25 +46,21 @@ interface PressureDialProps {
   valueColor: ColorToken;
 }
 
-function convertToArcAngle(degrees: number): number {
-  return ((degrees - HALF_SWEEP_DEGREES) * Math.PI) / 180;
+function formatArcPoint(degrees: number): string {
+  return pointRadial((degrees - HALF_SWEEP_DEGREES) * RADIANS_PER_DEGREE, RADIUS).join(' ');
 }
 
 function DialArc({start, end, color, isMask = false}: DialArcProps): ReactNode {
-  const path = arc()({
-    innerRadius: RADIUS,
-    outerRadius: RADIUS,
-    startAngle: convertToArcAngle(start),
-    endAngle: convertToArcAngle(end),
-  });
+  const largeArcFlag = end - start > 180 ? 1 : 0;
   return (
-    <Svg style={styles.layer} viewBox={`${-DIAMETER / 2} ${-DIAMETER / 2} ${DIAMETER} ${DIAMETER}`}>
+    <Svg width={DIAMETER} height={DIAMETER} style={styles.layer}>
       <Path
-        d={path ?? ''}
+        d={`M${formatArcPoint(start)}A${RADIUS} ${RADIUS} 0 ${largeArcFlag} 1 ${formatArcPoint(end)}`}
+        transform={`translate(${DIAMETER / 2} ${DIAMETER / 2})`}
         fill="none"
         stroke={PALETTE[color]}
         strokeWidth={isMask ? STROKE_WIDTH + 3 : STROKE_WIDTH}
-        strokeLinejoin={isMask ? 'bevel' : 'round'}
+        strokeLinecap={isMask ? 'butt' : 'round'}
       />
     </Svg>
   );
