@@ -1,24 +1,28 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 
+import {LatestShotButton} from 'components/camera/LatestShotButton';
 import {ActionButton} from 'components/content/ActionButton';
 import {FullBleedScroll} from 'components/content/FullBleedScroll';
 import {ListRow} from 'components/content/ListRow';
-import {Column} from 'components/core';
+import {Column, Row} from 'components/core';
 import {Sky} from 'components/sky/Sky';
 import {TitleText} from 'components/text';
-import {SCREEN_MARGIN} from 'theme/layout';
+import {useStore} from 'hooks/useStore';
+import {SHOTS_STORE} from 'storage/shots';
+import {GAP, SCREEN_MARGIN} from 'theme/layout';
 
 const MIN_SKY_HEIGHT = 170;
 /** The text, the button and the tab bar. The sky takes the rest of the window. */
-const CONTENT_HEIGHT = 440;
+const CONTENT_HEIGHT = 420;
 
 interface CameraIntroProps {
   onContinue: () => unknown;
 }
 
-/** Shown before the system's permission prompt. */
+/** Shown before the system's permission prompt, which returns after a one-time grant expires. */
 export function CameraIntro({onContinue}: CameraIntroProps): ReactNode {
+  const hasShots = useStore(SHOTS_STORE).value.length > 0;
   const skyHeight = Math.max(MIN_SKY_HEIGHT, useWindowDimensions().height - CONTENT_HEIGHT);
   return (
     <Column flex={1} background="background">
@@ -46,9 +50,12 @@ export function CameraIntro({onContinue}: CameraIntroProps): ReactNode {
           subtitle="The app uploads nothing"
         />
       </FullBleedScroll>
-      <Column padding={SCREEN_MARGIN}>
-        <ActionButton label="Use the camera" onPress={onContinue} />
-      </Column>
+      <Row padding={SCREEN_MARGIN} gap={GAP}>
+        {hasShots && <LatestShotButton />}
+        <Column flex={1}>
+          <ActionButton label="Use the camera" onPress={onContinue} />
+        </Column>
+      </Row>
     </Column>
   );
 }

@@ -29,10 +29,10 @@ export function CameraView(): ReactNode {
   const {plan} = exposure;
   const setup = plan && capabilities && {...exposure, plan, capabilities, control};
 
-  async function handleCapture(): Promise<void> {
+  function handleCapture(): void {
     if (plan !== null) {
       const metadata = {preset: findPreset(exposure.request), kp: liveKp?.value ?? null, verdict: visibility.verdict};
-      await capture.startCapture({plan, metadata, timerS: options.timerS, includesRaw: options.rawState === 'on'});
+      void capture.startCapture({plan, metadata, timerS: options.timerS, includesRaw: options.rawState === 'on'});
     }
   }
 

@@ -11,7 +11,7 @@ import {PALETTE} from 'theme/colors';
 const SIZE = 54;
 
 interface LatestShotButtonProps {
-  isDisabled: boolean;
+  isDisabled?: boolean;
 }
 
 export function LatestShotButton({isDisabled}: LatestShotButtonProps): ReactNode {

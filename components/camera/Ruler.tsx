@@ -1,4 +1,3 @@
-import {selectionAsync} from 'expo-haptics';
 import {type ReactNode, useState} from 'react';
 import {type AccessibilityActionEvent, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -6,6 +5,7 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {RulerScale, STOP_WIDTH} from 'components/camera/RulerScale';
 import {RoundButton} from 'components/content/RoundButton';
 import {Column, Row} from 'components/core';
+import {useServices} from 'hooks/useServices';
 import {clampValue} from 'utils/math';
 
 export const RULER_HEIGHT = 56;
@@ -20,19 +20,18 @@ interface RulerProps {
 
 /** A scale that slides under a fixed marker. For gloves, its stops are wide and each end has a step button. */
 export function Ruler({label, valueText, stopCount, stopIndex, onChange}: RulerProps): ReactNode {
+  const {haptics} = useServices();
   const [dragStartIndex, setDragStartIndex] = useState<number | null>(null);
 
   function selectStop(requestedIndex: number): void {
     const newIndex = clampValue(requestedIndex, 0, stopCount - 1);
     if (newIndex !== stopIndex) {
-      // A device without haptics needs no fallback.
-      selectionAsync().catch(() => undefined);
+      haptics.playTick();
       onChange(newIndex);
     }
   }
 
   const panGesture = usePanGesture({
-    testID: 'ruler',
     disableReanimated: true,
     onBegin: () => setDragStartIndex(stopIndex),
     onUpdate: ({translationX}) => selectStop((dragStartIndex ?? stopIndex) - Math.round(translationX / STOP_WIDTH)),
@@ -52,8 +51,14 @@ export function Ruler({label, valueText, stopCount, stopIndex, onChange}: RulerP
   }
 
   return (
-    <Row gap={4}>
-      <RoundButton icon="remove" label={`Decrease ${label}`} isDisabled={stopIndex === 0} onPress={handleDecrease} />
+    <Row gap={4} paddingHorizontal={4}>
+      <RoundButton
+        icon="remove"
+        isFilled
+        label={`Decrease ${label}`}
+        isDisabled={stopIndex === 0}
+        onPress={handleDecrease}
+      />
       <Column flex={1}>
         <GestureDetector gesture={panGesture}>
           <View
@@ -69,6 +74,7 @@ export function Ruler({label, valueText, stopCount, stopIndex, onChange}: RulerP
       </Column>
       <RoundButton
         icon="add"
+        isFilled
         label={`Increase ${label}`}
         isDisabled={stopIndex === stopCount - 1}
         onPress={handleIncrease}

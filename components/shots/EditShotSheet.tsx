@@ -48,6 +48,7 @@ export function EditShotSheet({shot, onClose}: EditShotSheetProps): ReactNode {
     })();
   }
 
+  // Both branches render the same Sheet element: iOS cannot present a modal while it dismisses another.
   if (isConfirming) {
     return (
       <Sheet title="Discard your changes?" onClose={closeConfirmation}>

@@ -81,8 +81,8 @@ export function PhotoViewer({uri, label, aspectRatio, onClose}: PhotoViewerProps
       <GestureHandlerRootView style={{flex: 1, overflow: 'hidden', backgroundColor: PALETTE.background}}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={{flex: 1, alignItems: 'center', justifyContent: 'center'}}>
-            <Animated.View style={[{pointerEvents: 'none'}, zoomStyle]}>
-              <Image source={{uri}} alt={label} allowDownscaling={false} cachePolicy="none" style={bounds.photo} />
+            <Animated.View accessible role="img" aria-label={label} style={[{pointerEvents: 'none'}, zoomStyle]}>
+              <Image source={{uri}} allowDownscaling={false} cachePolicy="none" style={bounds.photo} />
             </Animated.View>
           </View>
         </GestureDetector>

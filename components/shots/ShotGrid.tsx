@@ -64,6 +64,7 @@ export function ShotGrid({shots}: ShotGridProps): ReactNode {
       getItemType={getItemType}
       overrideItemLayout={setItemSpan}
       renderItem={renderItem}
+      maintainVisibleContentPosition={{disabled: true}}
       indicatorStyle="white"
       contentContainerStyle={{
         paddingHorizontal: SCREEN_MARGIN - TILE_MARGIN,

@@ -13,14 +13,14 @@ const CURTAINS = [
 const COLORS = {
   zenith: [7, 11, 28],
   horizon: [8, 34, 34],
-  green: [58, 225, 125],
-  violet: [88, 22, 120],
+  green: [48, 235, 115],
+  violet: [80, 12, 105],
   ridge: [5, 9, 16],
   star: [200, 210, 235],
 } satisfies Record<string, Color>;
 const STAR_PROBABILITY = 0.003;
 /** The product of seconds and ISO at which a frame has the levels of the scene. */
-const REFERENCE_EXPOSURE = 9000;
+const REFERENCE_EXPOSURE = 15000;
 const NOISE_AMPLITUDE_AT_ISO_1600 = 14;
 
 /** A picture without noise: red, green and blue levels for each pixel. */

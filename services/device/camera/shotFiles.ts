@@ -11,7 +11,8 @@ function getFile(fileName: string): File {
 }
 
 export const deviceShotFiles: ShotFiles = {
-  getFreeByteCount: () => Paths.availableDiskSpace,
+  // Despite its type, the value is null when iOS cannot read it.
+  getFreeByteCount: () => Paths.availableDiskSpace ?? Infinity,
   listFileNames() {
     const directory = getDirectory();
     return directory.exists ? directory.list().map(entry => entry.name) : [];
