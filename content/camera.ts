@@ -103,7 +103,7 @@ export function explainPlan(plan: CapturePlan, {exposure}: CameraCapabilities): 
     };
   }
   const reason = exposure
-    ? `This camera keeps its shutter open for ${formatExposure(exposure.durationS.max)} at most`
+    ? `At ${formatExposure(exposure.durationS.max)}, this camera’s longest shutter is too short`
     : 'This phone sets the shutter by itself';
   return {
     title: `A stack of ${plan.frameCount} frames`,

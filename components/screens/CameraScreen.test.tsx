@@ -158,6 +158,18 @@ describe('capture', () => {
     expect(gallery.photos.size).toBe(1);
   });
 
+  it('deletes the files of an unsaved photo only after confirmation', async () => {
+    const {storage, shotFiles} = await renderCamera();
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('disk is full'));
+    await pressButton('Take photo');
+    await pressButton('Close');
+    expect(shotFiles.listFileNames()).not.toEqual([]);
+
+    await pressButton('Discard photo');
+
+    expect(shotFiles.listFileNames()).toEqual([]);
+  });
+
   it('offers Settings when the gallery permission is denied', async () => {
     const {system} = await renderCamera({galleryPermission: 'willDeny'});
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 
-import {Row, TouchTarget} from 'components/core';
+import {Column, TouchTarget} from 'components/core';
 import {ShotThumbnail} from 'components/shots/ShotThumbnail';
 import {CaptionText} from 'components/text';
 import {getShotTitle} from 'content/shots';
@@ -38,21 +38,22 @@ export function ShotTile({shot, timeText}: ShotTileProps): ReactNode {
         borderColor: PALETTE.divider,
       }}>
       <ShotThumbnail shot={shot} />
-      <Row
-        justify="space-between"
-        gap={4}
-        paddingHorizontal={8}
-        paddingVertical={5}
-        style={{backgroundColor: CAMERA_COLORS.scrim}}>
+      {shot.rawFileName !== null && (
+        <Column
+          radius={8}
+          paddingHorizontal={6}
+          paddingVertical={2}
+          style={{position: 'absolute', top: 6, right: 6, backgroundColor: CAMERA_COLORS.scrim}}>
+          <CaptionText color="text" weight="bold" isCompact>
+            RAW
+          </CaptionText>
+        </Column>
+      )}
+      <Column paddingHorizontal={8} paddingVertical={5} style={{backgroundColor: CAMERA_COLORS.scrim}}>
         <CaptionText color="text" weight="bold" numberOfLines={1} isCompact>
           {shot.title === '' ? timeText : shot.title}
         </CaptionText>
-        {shot.rawFileName !== null && (
-          <CaptionText color="accent" weight="bold" isCompact style={{flexShrink: 0}}>
-            RAW
-          </CaptionText>
-        )}
-      </Row>
+      </Column>
     </TouchTarget>
   );
 }
