@@ -2,7 +2,7 @@ import {seedFeedCache} from 'dev/seedState';
 import {createTestServices} from 'tests/createTestServices';
 import {updateWidgets} from 'widgets/updateWidgets';
 
-/** Returns the services of a Pro user whose widgets show a current cache. The parameters are those of createTestServices. */
+/** Returns the services of a Pro user with current widgets. The parameters are those of createTestServices. */
 export async function createWidgetServices(settings = {}, scenarioChanges = {}) {
   const services = await createTestServices({subscription: 'pro', ...settings}, scenarioChanges);
   await seedFeedCache(services, 0);

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {Skeleton} from 'components/content/Skeleton';
 import {Column, Icon, Row, TouchTarget} from 'components/core';
 import {BodyText, SecondaryText} from 'components/text';
 import {WidgetPreview} from 'components/widgets/WidgetPreview';
@@ -9,18 +10,21 @@ import {usePinWidget} from 'hooks/usePinWidget';
 import {useWidgetPreviews} from 'hooks/useWidgetPreviews';
 import {WIDGET_CATALOG, type WidgetKind} from 'widgets/catalog';
 import type {WidgetFrame} from 'widgets/payload';
-import {WIDGET_WIDTHS, type WidgetSize} from 'widgets/primitives';
+import {WIDGET_HEIGHT, WIDGET_WIDTHS, type WidgetSize} from 'widgets/primitives';
 
 interface WidgetGalleryProps {
   size: WidgetSize;
+  /** While true, a widget without data is a skeleton. */
+  isLoading: boolean;
 }
 
 interface GalleryItemProps {
   kind: WidgetKind;
   frame: WidgetFrame;
+  isLoading: boolean;
 }
 
-function GalleryItem({kind, frame}: GalleryItemProps): ReactNode {
+function GalleryItem({kind, frame, isLoading}: GalleryItemProps): ReactNode {
   const {name, description} = WIDGET_CATALOG[kind];
   const isPro = useIsPro();
   const pinWidget = usePinWidget();
@@ -34,9 +38,9 @@ function GalleryItem({kind, frame}: GalleryItemProps): ReactNode {
   return (
     <Column gap={8} style={{width: isSmall && !hasLargeText ? '48%' : '100%'}}>
       <Column style={isSmall && hasLargeText && {width: WIDGET_WIDTHS.small}}>
-        <WidgetPreview frame={frame} />
+        {isLoading ? <Skeleton height={WIDGET_HEIGHT} /> : <WidgetPreview frame={frame} />}
       </Column>
-      <Row paddingHorizontal={4} wrap>
+      <Row paddingHorizontal={4} wrap style={{columnGap: 8}}>
         <Column style={isSmall ? {width: '100%'} : {flex: 1}}>
           <BodyText weight="bold" role="heading">
             {name}
@@ -58,12 +62,12 @@ function GalleryItem({kind, frame}: GalleryItemProps): ReactNode {
   );
 }
 
-export function WidgetGallery({size}: WidgetGalleryProps): ReactNode {
+export function WidgetGallery({size, isLoading}: WidgetGalleryProps): ReactNode {
   const previews = useWidgetPreviews(size);
   return (
     <Row wrap align="flex-start" justify="space-between" paddingVertical={4} style={{rowGap: 20}}>
       {previews.map(({kind, frame}) => (
-        <GalleryItem key={kind} kind={kind} frame={frame} />
+        <GalleryItem key={kind} kind={kind} frame={frame} isLoading={isLoading && frame.state === 'noData'} />
       ))}
     </Row>
   );

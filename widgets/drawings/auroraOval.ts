@@ -5,6 +5,7 @@ import {isFresh} from 'domain/freshness';
 import {BAND_THRESHOLDS, computeGridBands, computeModelBands, type OvalBands} from 'domain/map/bands';
 import {COARSE_MAP_SIZE, createCoarseMap} from 'domain/map/coarseMap';
 import {getHemisphere, type Hemisphere, type Point, type Ring} from 'domain/map/projection';
+import type {OvalGrid} from 'domain/oval';
 import {WIDGET_CATALOG} from 'widgets/catalog';
 import {
   CARD_BACKGROUND,
@@ -38,11 +39,21 @@ interface Oval {
   updatedAt: number;
 }
 
+const bandsByGrid = new WeakMap<OvalGrid, OvalBands>();
+
+/** Tracing takes most of the time of an update, and the grid changes less often than the other feeds. */
+function getGridBands(grid: OvalGrid, hemisphere: Hemisphere): OvalBands {
+  const cachedBands = bandsByGrid.get(grid);
+  const bands = cachedBands?.hemisphere === hemisphere ? cachedBands : computeGridBands(grid, hemisphere);
+  bandsByGrid.set(grid, bands);
+  return bands;
+}
+
 /** Background checks skip the grid by day and on quiet nights. A current model then replaces a stale grid. */
 function computeOval({grid, liveKp, observer, time}: Conditions): Oval | null {
   const hemisphere = getHemisphere(observer);
   if (grid !== null && (liveKp === null || isFresh(grid.observedAt, time))) {
-    return {bands: computeGridBands(grid, hemisphere), sourceLabel: 'NOAA', updatedAt: grid.observedAt};
+    return {bands: getGridBands(grid, hemisphere), sourceLabel: 'NOAA', updatedAt: grid.observedAt};
   }
   if (liveKp === null) {
     return null;

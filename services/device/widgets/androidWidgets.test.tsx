@@ -1,7 +1,7 @@
 /** Runs the library's JavaScript, and mocks only its native module. */
 import {AppRegistry} from 'react-native';
 import {registerWidgetTaskHandler} from 'react-native-android-widget';
-import {AndroidWidget} from 'react-native-android-widget/src/AndroidWidget';
+import {AndroidWidget} from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 
 import {MemoryStorage} from 'dev/fakes/MemoryStorage';
 import {DEEP_LINKS} from 'routes';
@@ -11,7 +11,7 @@ import {createWidgetServices} from 'tests/widgetFrames';
 import {DAY_MS, MINUTE_MS} from 'utils/duration';
 import {getMessagePayload} from 'widgets/buildPayload';
 
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {drawWidgetById: jest.fn(), getWidgetInfo: jest.fn(), requestPinWidget: jest.fn()},
 }));
 
