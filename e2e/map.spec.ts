@@ -3,7 +3,7 @@ import {expect, test} from 'e2e/fixtures';
 const MAP_STATES = [
   {name: 'quiet', settings: {scenario: 'quiet'}, expectedText: 'NOAA oval'},
   {name: 'daylight', settings: {scenario: 'daylight'}, expectedText: 'NOAA oval'},
-  {name: 'southern', settings: {scenario: 'southernHemisphere'}, expectedText: 'NOAA oval'},
+  {name: 'southern', settings: {scenario: 'southernHemisphere'}, expectedText: 'NOAA oval', tag: '@layout'},
   {name: 'polar-summer', settings: {scenario: 'polarSummer'}, expectedText: 'None · daylight'},
   {name: 'offline', settings: {scenario: 'offline'}, expectedText: 'Offline. Last updated', tag: '@layout'},
   {name: 'no-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'You are offline', tag: '@layout'},
@@ -22,7 +22,7 @@ const COMPASS_STATES = [
   {name: 'no-sensor', settings: {headingSensor: 'none'}, expectedText: 'Face north'},
   {name: 'offline', settings: {scenario: 'offline'}, expectedText: 'Offline. Last updated'},
   {name: 'no-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'You are offline'},
-  {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Look here'},
+  {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Hold the phone flat'},
 ];
 
 async function dragMouse(page, start, end) {
@@ -62,6 +62,9 @@ test('Map: a free user scrubs to the lock @layout', async ({app, page}) => {
   await dragScrubber(page, 0.8);
   await expect(page.getByText('See 72 hours ahead with Pro')).toBeVisible();
   await app.saveScreenshot('map-locked');
+  const track = await page.getByRole('slider').boundingBox();
+  const thumb = await page.getByTestId('scrubber-thumb').boundingBox();
+  expect(thumb.x).toBeLessThan(track.x + track.width / 2);
 });
 
 test('Map: a Pro user scrubs through the forecast @layout', async ({app, page}) => {

@@ -12,7 +12,7 @@ import {createIntensityScale} from 'theme/map';
 
 /** Every length in this file is in percent of the dial's radius. */
 const VIEW_BOX = '-100 -100 200 200';
-const ARROW_PATH = 'M0,-40L21,27L0,15L-21,27Z';
+const ARROW_PATH = 'M0,-41L18,30L0,20L-18,30Z';
 const DAYLIGHT_OPACITY = 0.55;
 
 const SECTOR_PATHS = range(SECTOR_COUNT).map(

@@ -69,7 +69,7 @@ export function CompassPanel({status, topInset}: CompassPanelProps): ReactNode {
           />
         </Column>
         <SensorHint status={sensorStatus} />
-        <DirectionCards target={target} locationName={location.name} isStale={isStale} />
+        <DirectionCards target={target} locationName={location.name} isLoading={isLoading} isStale={isStale} />
       </ScrollContent>
     </Column>
   );

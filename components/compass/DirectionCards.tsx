@@ -2,10 +2,13 @@ import type {ReactNode} from 'react';
 
 import {Card} from 'components/content/Card';
 import {CardPair} from 'components/content/CardPair';
+import {Skeleton} from 'components/content/Skeleton';
 import {CaptionText, SecondaryText, TitleText} from 'components/text';
 import {describeElevation, formatCompassPoint} from 'content/direction';
 import {capitalizeText, formatNumber} from 'content/format';
 import type {LookTarget} from 'domain/compass/lookTarget';
+
+const CARD_HEIGHT = 124;
 
 interface DirectionCardProps {
   label: string;
@@ -17,6 +20,7 @@ interface DirectionCardProps {
 interface DirectionCardsProps {
   target: LookTarget;
   locationName: string;
+  isLoading: boolean;
   isStale: boolean;
 }
 
@@ -30,7 +34,20 @@ function DirectionCard({label, value, detail, isStale}: DirectionCardProps): Rea
   );
 }
 
-export function DirectionCards({target: {bearing, elevation}, locationName, isStale}: DirectionCardsProps): ReactNode {
+export function DirectionCards({
+  target: {bearing, elevation},
+  locationName,
+  isLoading,
+  isStale,
+}: DirectionCardsProps): ReactNode {
+  if (isLoading) {
+    return (
+      <CardPair>
+        <Skeleton height={CARD_HEIGHT} />
+        <Skeleton height={CARD_HEIGHT} />
+      </CardPair>
+    );
+  }
   return (
     <CardPair>
       <DirectionCard

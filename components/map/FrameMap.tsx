@@ -1,3 +1,4 @@
+import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
 import {memo, type ReactNode, useState} from 'react';
 import {type LayoutChangeEvent, StyleSheet, useWindowDimensions, View} from 'react-native';
 
@@ -23,7 +24,8 @@ export const FrameMap = memo(function FrameMap({frame, display, insets, isStale}
   const {NativeMap} = useServices();
   const {location} = useConditions();
   const windowSize = useWindowDimensions();
-  const [size, setSize] = useState({width: windowSize.width, height: windowSize.height});
+  const tabBarHeight = useBottomTabBarHeight();
+  const [size, setSize] = useState({width: windowSize.width, height: windowSize.height - tabBarHeight});
   const [frameCache] = useState(() => new FrameCache());
   const label = `Map of the aurora oval around ${location.name}`;
   const sharedProps = {time: frame.time, pin: location, label, insets, isStale};

@@ -13,7 +13,7 @@ import type {FeedStatus} from 'hooks/useFeedStatus';
 import {useFrame} from 'hooks/useFrame';
 import {useMapDisplay} from 'hooks/useMapDisplay';
 import {useOvalPlayer} from 'hooks/useOvalPlayer';
-import {GAP, SCREEN_MARGIN} from 'theme/layout';
+import {GAP, MIN_TOUCH_SIZE, SCREEN_MARGIN} from 'theme/layout';
 
 /** Used until the card has been measured. */
 const DEFAULT_CARD_HEIGHT = 172;
@@ -34,7 +34,9 @@ export function MapPanel({status, topInset}: MapPanelProps): ReactNode {
   const player = useOvalPlayer();
   const frame = useFrame(player.frameIndex);
   const [cardHeight, setCardHeight] = useState(DEFAULT_CARD_HEIGHT);
-  const insets = useMemo(() => ({top: topInset, bottom: cardHeight + GAP}), [topInset, cardHeight]);
+  // A southern pin lies above its oval, where the controls would cover it.
+  const mapTop = topInset + (display.hemisphere === 'south' ? MIN_TOUCH_SIZE : 0);
+  const insets = useMemo(() => ({top: mapTop, bottom: cardHeight + GAP}), [mapTop, cardHeight]);
   const isStale = status.isOffline || frame.source?.isStale === true;
 
   function handleCardLayout(event: LayoutChangeEvent): void {

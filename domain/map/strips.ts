@@ -12,8 +12,8 @@ import {type Hemisphere, type Point, unprojectPoint} from 'domain/map/projection
 import {projectRings, subdivideRing} from 'domain/map/rings';
 import {RADIANS_PER_DEGREE} from 'domain/sphere';
 
-export const MAX_STRIP_WIDTH = 60;
-export const MAX_MERCATOR_LAT = 85;
+const MAX_STRIP_WIDTH = 60;
+const MAX_MERCATOR_LAT = 85;
 
 export type Strip = {latitude: number; longitude: number}[];
 

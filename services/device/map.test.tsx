@@ -5,6 +5,7 @@ import {NativeMap} from 'components/map/NativeMap';
 import {createDeviceMapAdapters} from 'services/device/map';
 
 jest.mock('react-native-maps', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
   ImpactFeedbackStyle: {Medium: 'medium'},
