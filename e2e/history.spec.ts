@@ -2,7 +2,7 @@
 import {expect, test} from 'e2e/fixtures';
 
 const STATES = [
-  {name: 'offline', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'Offline. Storm days are listed'},
+  {name: 'offline', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'Offline. Storm reports are missing'},
   {name: 'failing', settings: {scenario: 'allFeedsFailing'}, expectedText: 'NASA is not answering'},
   {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Loading recent days'},
 ];

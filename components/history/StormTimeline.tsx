@@ -45,7 +45,7 @@ function ReportsNotice({status}: ReportsNoticeProps): ReactNode {
   return (
     <Notice
       icon={status.isOffline ? 'cloud-offline-outline' : 'warning-outline'}
-      message={`${status.isOffline ? 'Offline' : 'NASA is not answering'}. Storm days are listed without their reports.`}
+      message={`${status.isOffline ? 'Offline' : 'NASA is not answering'}. Storm reports are missing.`}
       action={{label: 'Retry', onPress: status.refreshFeeds}}
     />
   );
