@@ -1,9 +1,9 @@
 /** Writes the city list from two npm packages of GeoNames data (CC BY 4.0). */
 import {readFileSync, writeFileSync} from 'node:fs';
 
-import {group, least, sort} from 'd3-array';
+import {group, least, range, sort} from 'd3-array';
 
-import {type CityList, COORDINATE_SCALE} from 'domain/cities/cityList';
+import {capitalizeWords, type CityFile, COORDINATE_SCALE} from 'domain/cities/cityList';
 import {normalizeSearchText} from 'domain/cities/citySearch';
 import {computeMagLat} from 'domain/dipole';
 import {computeDistanceKm, type Coordinates} from 'domain/sphere';
@@ -98,10 +98,13 @@ const townRegions = towns.map(formatRegion);
 const regions = [...new Set(townRegions)];
 const timeZones = [...new Set(towns.map(town => town.timeZone))];
 
-const cityList: CityList = {
-  names: towns.map(town => town.name),
-  // One character outside ASCII would double the size of this string in Hermes bytecode.
-  searchNames: towns.map(town => normalizeSearchText(town.name).replace(/[^ -~]/g, '')).join('\n'),
+// One character outside ASCII would double the size of the joined names in Hermes bytecode.
+const searchNames = towns.map(town => normalizeSearchText(town.name).replace(/[^ -~]/g, ''));
+const rowIndexes = range(towns.length).filter(index => capitalizeWords(searchNames[index]) !== towns[index].name);
+
+const cityFile: CityFile = {
+  searchNames: searchNames.join('\n'),
+  spellings: {rowIndexes, names: rowIndexes.map(index => towns[index].name)},
   lats: towns.map(town => Math.round(town.lat * COORDINATE_SCALE)),
   lons: towns.map(town => Math.round(town.lon * COORDINATE_SCALE)),
   regionIndexes: townRegions.map(region => regions.indexOf(region)),
@@ -109,5 +112,5 @@ const cityList: CityList = {
   regions,
   timeZones,
 };
-writeFileSync(OUTPUT_PATH, JSON.stringify(cityList));
+writeFileSync(OUTPUT_PATH, JSON.stringify(cityFile));
 console.log(`Wrote ${towns.length} towns to ${OUTPUT_PATH}`);

@@ -1,3 +1,5 @@
+import {bisectLeft} from 'd3-array';
+
 import type {NamedLocation} from 'domain/location';
 import type {Coordinates} from 'domain/sphere';
 import {resolveTimeZone} from 'utils/timeZone';
@@ -6,10 +8,11 @@ import {resolveTimeZone} from 'utils/timeZone';
 export const COORDINATE_SCALE = 100;
 
 /** Parallel columns, in descending order of population. */
-export interface CityList {
-  names: string[];
+export interface CityFile {
   /** The normalized names, one per line. */
   searchNames: string;
+  /** The names that `capitalizeWords` does not restore from `searchNames`, and their rows in ascending order. */
+  spellings: {rowIndexes: number[]; names: string[]};
   lats: number[];
   lons: number[];
   regionIndexes: number[];
@@ -18,9 +21,38 @@ export interface CityList {
   timeZones: string[];
 }
 
+export interface CityList extends CityFile {
+  /** Every normalized name between two line breaks, so that a native string search scans the whole list. */
+  searchText: string;
+  /** The position of each line break in `searchText`. */
+  lineOffsets: number[];
+}
+
+let cityList: CityList | undefined;
+
+function indexCityFile(file: CityFile): CityList {
+  const searchText = `\n${file.searchNames}\n`;
+  const lineOffsets: number[] = [];
+  for (let offset = 0; offset >= 0; offset = searchText.indexOf('\n', offset + 1)) {
+    lineOffsets.push(offset);
+  }
+  return {...file, searchText, lineOffsets};
+}
+
 /** The list is large, so it is evaluated on first use instead of at launch. */
 export function loadCityList(): CityList {
-  return require('assets/data/cities.json') as CityList;
+  cityList ??= indexCityFile(require('assets/data/cities.json') as CityFile);
+  return cityList;
+}
+
+export function capitalizeWords(searchName: string): string {
+  return searchName.replace(/\b[a-z]/g, letter => letter.toUpperCase());
+}
+
+function getCityName({spellings, searchText, lineOffsets}: CityList, index: number): string {
+  const searchName = searchText.slice(lineOffsets[index] + 1, lineOffsets[index + 1]);
+  const spellingIndex = bisectLeft(spellings.rowIndexes, index);
+  return spellings.rowIndexes[spellingIndex] === index ? spellings.names[spellingIndex] : capitalizeWords(searchName);
 }
 
 /** Falls back to the whole-hour offset of the longitude. */
@@ -32,7 +64,7 @@ export function getCity(cities: CityList, index: number): NamedLocation {
   const coordinates = {lat: cities.lats[index] / COORDINATE_SCALE, lon: cities.lons[index] / COORDINATE_SCALE};
   return {
     ...coordinates,
-    name: cities.names[index],
+    name: getCityName(cities, index),
     region: cities.regions[cities.regionIndexes[index]],
     distantTown: null,
     timeZone: resolveLocationTimeZone(cities.timeZones[cities.timeZoneIndexes[index]], coordinates),

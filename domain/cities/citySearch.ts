@@ -23,15 +23,6 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-interface SearchIndex {
-  /** Every normalized name between two line breaks, so that a native string search scans the whole list. */
-  text: string;
-  /** The position in `text` of the line break before each name. */
-  offsets: number[];
-}
-
-let searchIndex: SearchIndex | undefined;
-
 /** Removes case, diacritics and punctuation. The generator of the city list applies it to each name. */
 export function normalizeSearchText(text: string): string {
   return text
@@ -44,26 +35,17 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-function createSearchIndex(cities: CityList): SearchIndex {
-  const text = `\n${cities.searchNames}\n`;
-  const offsets: number[] = [];
-  for (let offset = 0; offset < text.length - 1; offset = text.indexOf('\n', offset + 1)) {
-    offsets.push(offset);
-  }
-  return {text, offsets};
-}
-
 /** Adds the cities whose line contains `pattern` and whose region has a word that starts with each of `regionWords`. */
 function collectMatches(matches: Set<number>, cities: CityList, pattern: string, regionWords: string[]): void {
-  const {text, offsets} = (searchIndex ??= createSearchIndex(cities));
-  let offset = text.indexOf(pattern);
+  const {searchText, lineOffsets} = cities;
+  let offset = searchText.indexOf(pattern);
   while (offset >= 0 && matches.size < MAX_RESULT_COUNT) {
-    const cityIndex = bisectRight(offsets, offset) - 1;
+    const cityIndex = bisectRight(lineOffsets, offset) - 1;
     const region = cities.regions[cities.regionIndexes[cityIndex]];
     if (regionWords.every(word => ` ${normalizeSearchText(region)}`.includes(` ${word}`))) {
       matches.add(cityIndex);
     }
-    offset = text.indexOf(pattern, offset + 1);
+    offset = searchText.indexOf(pattern, offset + 1);
   }
 }
 
