@@ -17,14 +17,15 @@ export function useForegroundChecks(): void {
   const {savedSettings, effectiveSettings} = useAlertSettings();
   const {cadence} = useStore(CHECK_STATE_STORE).value;
   const intervalMinutes = computeIntervalMinutes(cadence, effectiveSettings.stormMode, conditions.time);
+  const {verdict} = conditions.visibility;
   const onsetAt = conditions.substorm.phase === 'Onset' ? conditions.substorm.lastOnsetAt : null;
 
-  // A new location or setting can make an alert due, or a scheduled heads-up wrong.
+  // A new verdict, location or setting can make an alert due, or a scheduled heads-up wrong.
   useEffect(() => {
     if (isForeground) {
       startCheck('foreground');
     }
-  }, [startCheck, isForeground, location, savedSettings, effectiveSettings.isPro]);
+  }, [startCheck, isForeground, verdict, location, savedSettings, effectiveSettings.isPro]);
 
   useEffect(() => {
     if (isForeground) {
