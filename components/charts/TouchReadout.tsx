@@ -40,20 +40,18 @@ export function TouchReadout<Item>({
   testID,
   children,
 }: TouchReadoutProps<Item>): ReactNode {
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const {gesture, touchX} = useReadoutGesture(testID);
+  const [steppedIndex, setSteppedIndex] = useState<number | null>(null);
+  const selectedIndex =
+    touchX === null ? steppedIndex : minIndex(items, candidate => Math.abs(getItemX(candidate) - touchX));
   const item = selectedIndex === null ? undefined : items.at(selectedIndex);
   const selection = item === undefined ? null : {x: getItemX(item), readout: describeItem(item)};
 
-  function handlePositionChange(x: number | null): void {
-    setSelectedIndex(x === null ? null : minIndex(items, candidate => Math.abs(getItemX(candidate) - x)));
-  }
-
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    setSelectedIndex(clampValue(selectedIndex === null ? initialIndex : selectedIndex + step, 0, items.length - 1));
+    setSteppedIndex(clampValue(steppedIndex === null ? initialIndex : steppedIndex + step, 0, items.length - 1));
   }
 
-  const gesture = useReadoutGesture(handlePositionChange, testID);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View

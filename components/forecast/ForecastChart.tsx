@@ -33,7 +33,8 @@ const CLOUD_HIGHLIGHT_BOUNDS = {
   borderRadius: 8,
 };
 
-const scaleKp = createKpScale(PLOT.top + 4, CLOUD_ROW.y - 10);
+// The room above Kp 9 holds the label of a G5 bar.
+const scaleKp = createKpScale(PLOT.top + 14, CLOUD_ROW.y - 10);
 
 interface ForecastChartProps {
   width: number;

@@ -68,7 +68,7 @@ export function FieldChart({width, timeline, baselineHp, formatter, isOffline}: 
       items={bins}
       getItemX={getBinX}
       describeItem={describeBin}
-      initialIndex={bins.length - 1}
+      initialIndex={bins.findLastIndex(bin => bin.hp !== null || bin.bz !== null)}
       width={width}
       cursorHeight={BZ_ROW.bottom}
       testID="field-chart">
