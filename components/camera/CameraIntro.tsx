@@ -23,7 +23,8 @@ interface CameraIntroProps {
 /** Shown before the system's permission prompt, which returns after a one-time grant expires. */
 export function CameraIntro({onContinue}: CameraIntroProps): ReactNode {
   const hasShots = useStore(SHOTS_STORE).value.length > 0;
-  const skyHeight = Math.max(MIN_SKY_HEIGHT, useWindowDimensions().height - CONTENT_HEIGHT);
+  const {height, fontScale} = useWindowDimensions();
+  const skyHeight = Math.max(MIN_SKY_HEIGHT, height - Math.max(1, fontScale) * CONTENT_HEIGHT);
   return (
     <Column flex={1} background="background">
       <FullBleedScroll contentContainerStyle={{gap: 0, paddingBottom: 0}}>

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {Icon, Row, TouchTarget} from 'components/core';
 import {SecondaryText} from 'components/text';
 import {PRESET_NAMES, type PresetName} from 'domain/exposure/request';
+import {useHasLargeText} from 'hooks/useHasLargeText';
 import {PALETTE} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/layout';
 
@@ -14,6 +15,8 @@ interface PresetSelectorProps {
 }
 
 export function PresetSelector({selected, suggested, onSelect}: PresetSelectorProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   function renderPreset(preset: PresetName): ReactNode {
     const isSelected = preset === selected;
 
@@ -29,7 +32,7 @@ export function PresetSelector({selected, suggested, onSelect}: PresetSelectorPr
         aria-label={preset === suggested ? `${preset}, suggested` : preset}
         onPress={handlePress}
         style={{borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: PALETTE[isSelected ? 'accent' : 'surface.raised']}}>
-        <Row gap={5} paddingHorizontal={17}>
+        <Row gap={5} paddingHorizontal={hasLargeText ? 10 : 16}>
           {preset === suggested && <Icon name="sparkles" size={13} color={isSelected ? 'background' : 'accent'} />}
           <SecondaryText color={isSelected ? 'background' : 'text'} weight="bold" isCompact>
             {preset}
