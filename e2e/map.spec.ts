@@ -81,10 +81,11 @@ test('Map: a Pro user scrubs through the forecast @layout', async ({app, page}) 
 test('Map: pinch, pan and the other hemisphere', async ({app, page}) => {
   await app.openPath('/map');
   await expect(page.getByText('NOAA oval')).toBeVisible();
-  await pinchOut(page, 195, 480);
+  const {width, height} = page.viewportSize();
+  await pinchOut(page, 0.5 * width, 0.55 * height);
   await app.saveScreenshot('map-zoomed');
   const pinBeforePan = await page.getByTestId('polar-map-pin').boundingBox();
-  await dragMouse(page, [80, 300], [330, 480]);
+  await dragMouse(page, [0.2 * width, 0.35 * height], [0.85 * width, 0.55 * height]);
   await expect
     .poll(async () => (await page.getByTestId('polar-map-pin').boundingBox()).x)
     .toBeGreaterThan(pinBeforePan.x + 100);

@@ -3,7 +3,7 @@
  * antimeridian, within the latitudes of the Mercator projection and without holes.
  */
 import {extent, pairs, range, sort} from 'd3-array';
-import {geoEquirectangular, geoIdentity} from 'd3-geo';
+import {geoClipRectangle, geoEquirectangular} from 'd3-geo';
 import type {Polygon, Position} from 'geojson';
 
 import type {Band} from 'domain/map/bands';
@@ -39,10 +39,7 @@ function cutIntoStrips(polygon: Polygon): Strip[] {
   const flatPolygon = createPolygon(projectRings(polygon, FLAT_PROJECTION));
   // The outer limits lie beyond ±180°, because clipping along an existing edge is numerically unstable.
   return pairs([-181, ...cutLons, 181]).flatMap(([westLon, eastLon]) => {
-    const clip = geoIdentity().clipExtent([
-      [westLon, -MAX_MERCATOR_LAT],
-      [eastLon, MAX_MERCATOR_LAT],
-    ]);
+    const clip = {stream: geoClipRectangle(westLon, -MAX_MERCATOR_LAT, eastLon, MAX_MERCATOR_LAT)};
     return projectRings(flatPolygon, clip).map(ring => ring.map(point => ({latitude: -point[1], longitude: point[0]})));
   });
 }

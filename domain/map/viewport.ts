@@ -34,7 +34,7 @@ export const MAX_SCALE = 24;
 /** The view's center stays within this many degrees of the pole. */
 const MAX_CENTER_DISTANCE = 90;
 /** The distances, in degrees, that a framing shows around the oval's center or the pin. */
-const OVAL_FRAMING_RADIUS = 37;
+const OVAL_FRAMING_RADIUS = 40;
 const PIN_FRAMING_RADIUS = 22;
 const PIN_MARGIN = 11;
 
