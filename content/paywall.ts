@@ -22,7 +22,7 @@ export interface AppStore {
 }
 
 const APPLE_STORE: AppStore = {
-  name: 'App Store',
+  name: 'the App Store',
   subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
   termsUrl: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
 };
@@ -58,7 +58,7 @@ export function describeSaving(offering: Offering, offerings: Offering[]): strin
 
 export function describeRenewalTerms({period, price, currencyCode}: Offering, store: AppStore): string {
   return (
-    `Renews automatically at ${formatPrice(price, currencyCode)} a ${PERIOD_TEXT[period].unit} through your ` +
-    `${store.name} account, unless you cancel there at least 24 hours before the period ends.`
+    `Renews automatically at ${formatPrice(price, currencyCode)} a ${PERIOD_TEXT[period].unit}, unless you ` +
+    `cancel in ${store.name} at least 24 hours ahead.`
   );
 }

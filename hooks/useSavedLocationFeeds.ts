@@ -17,7 +17,7 @@ import {createSerialQueue} from 'utils/serialQueue';
 /** A cloud forecast is due after 10 minutes and stale after 15, so this interval refreshes it in between. */
 const CLOUD_POLL_INTERVAL_MS = 4 * MINUTE_MS;
 
-/** Open-Meteo limits concurrent requests, so each download starts when the previous one has settled. */
+/** Open-Meteo applies a rate limit, so each download starts when the previous one has settled. */
 function useSequentialCloudRefresh(locations: Coordinates[], isEnabled: boolean): void {
   const services = useServices();
   const [enqueueRefresh] = useState(createSerialQueue);

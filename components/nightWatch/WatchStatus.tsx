@@ -3,18 +3,27 @@ import type {ReactNode} from 'react';
 import {Column, Row, TouchTarget} from 'components/core';
 import {RED_TEXT} from 'components/nightWatch/textStyles';
 import {SecondaryText} from 'components/text';
+import {describeAlertOutcome} from 'content/logs';
+import {ALERT_LEVEL_NAMES} from 'content/notifications';
 import {BACKGROUND_BLOCKERS} from 'domain/alertBlockers';
+import {isFresh} from 'domain/freshness';
 import {useAlertStatus} from 'hooks/useAlertStatus';
 import {useFormatter} from 'hooks/useFormatter';
+import {useNow} from 'hooks/useNow';
 import {useStore} from 'hooks/useStore';
-import {CHECK_HISTORY_STORE} from 'storage/alertLog';
+import {ALERT_LOG_STORE, CHECK_HISTORY_STORE} from 'storage/alertLog';
 import {CARD_PADDING, CONTROL_RADIUS, GAP} from 'theme/layout';
 import {NIGHT_WATCH_COLORS} from 'theme/nightWatch';
+import {HOUR_MS} from 'utils/duration';
 
-/** The time of the last check, and anything that would keep an alert from waking the user. */
+const MAX_ALERT_AGE_MS = 12 * HOUR_MS;
+
+/** The last check and alert, and anything that would keep an alert from waking the user. */
 export function WatchStatus(): ReactNode {
   const {formatRecentTime} = useFormatter();
   const lastCheck = useStore(CHECK_HISTORY_STORE).value.at(0);
+  const lastAlert = useStore(ALERT_LOG_STORE).value.at(0);
+  const time = useNow();
   const notices = useAlertStatus().notices.filter(({blocker}) => !BACKGROUND_BLOCKERS.includes(blocker));
   const lastCheckText = lastCheck ? ` · last ${formatRecentTime(lastCheck.ranAt)}` : '';
   return (
@@ -35,6 +44,11 @@ export function WatchStatus(): ReactNode {
           </TouchTarget>
         </Row>
       ))}
+      {lastAlert && isFresh(lastAlert.firedAt, time, MAX_ALERT_AGE_MS) && (
+        <SecondaryText weight="bold" align="center" style={RED_TEXT.muted}>
+          {`${ALERT_LEVEL_NAMES[lastAlert.level]} · ${formatRecentTime(lastAlert.firedAt)} · ${describeAlertOutcome(lastAlert).label}`}
+        </SecondaryText>
+      )}
       <SecondaryText align="center" style={RED_TEXT.muted}>
         {`Checking every minute${lastCheckText}\nLeave this open, plugged in, with sound on.`}
       </SecondaryText>

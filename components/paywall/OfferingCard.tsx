@@ -32,10 +32,7 @@ export function OfferingCard({offering, savingLabel, isSelected, isDisabled, onS
         padding={13}
         style={{flexGrow: 1, borderWidth: 2, borderColor: isSelected ? PALETTE.accent : PALETTE.surface}}>
         <Row justify="space-between">
-          <CaptionText weight="bold">
-            {PERIOD_TEXT[offering.period].name}
-            {savingLabel !== null && <CaptionText weight="bold" color="accent">{`  ${savingLabel}`}</CaptionText>}
-          </CaptionText>
+          <CaptionText weight="bold">{PERIOD_TEXT[offering.period].name}</CaptionText>
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             size={16}
@@ -47,6 +44,18 @@ export function OfferingCard({offering, savingLabel, isSelected, isDisabled, onS
         </TitleText>
         <SecondaryText>{describeOffering(offering)}</SecondaryText>
       </Card>
+      {savingLabel !== null && (
+        <Row
+          background="accent"
+          radius={10}
+          paddingHorizontal={8}
+          paddingVertical={1}
+          style={{position: 'absolute', top: -8, left: 14}}>
+          <CaptionText weight="black" color="background" isCompact>
+            {savingLabel}
+          </CaptionText>
+        </Row>
+      )}
     </TouchTarget>
   );
 }

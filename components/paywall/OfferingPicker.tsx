@@ -22,8 +22,8 @@ export function OfferingPicker({offerings, purchase, notice}: OfferingPickerProp
   const [selected, setSelected] = useState(offerings.find(({period}) => period === 'annual') ?? offerings[0]);
   const isBusy = purchase.activeRequest !== null;
 
-  function handleContinue(): Promise<void> {
-    return purchase.purchaseOffering(selected.id);
+  function handleContinue(): void {
+    void purchase.purchaseOffering(selected.id);
   }
 
   return (

@@ -13,7 +13,7 @@ const BENEFITS: {icon: IconName; title: string; detail: string}[] = [
 
 export function ProBenefits(): ReactNode {
   return (
-    <Column gap={GAP} style={{paddingBottom: 6}}>
+    <Column gap={GAP} style={{paddingBottom: 10}}>
       {BENEFITS.map(({icon, title, detail}) => (
         <Row key={title} accessible gap={GAP}>
           <Column background="surface.raised" radius={22} padding={11}>

@@ -11,6 +11,7 @@ import {computeLiveVisibility} from 'domain/conditions';
 import type {SavedLocation} from 'domain/location';
 import {getObserver} from 'domain/observer';
 import {useConditions} from 'hooks/useConditions';
+import {useHasLargeText} from 'hooks/useHasLargeText';
 import {useCachedCloud} from 'hooks/useSavedLocationFeeds';
 import {PALETTE} from 'theme/colors';
 import {GAP} from 'theme/layout';
@@ -51,6 +52,8 @@ export function LocationCard({location, isSelected, isOffline, onSelect}: Locati
   const {conditions} = useConditions();
   const visibility = useMemo(() => computeLiveVisibility(conditions, getObserver(location)), [conditions, location]);
   const cloud = useCachedCloud(location, conditions.time);
+  const hasLargeText = useHasLargeText();
+  const badge = <VisibilityBadge visibility={visibility} isStale={isOffline} />;
 
   function handlePress(): void {
     onSelect(location);
@@ -68,8 +71,9 @@ export function LocationCard({location, isSelected, isOffline, onSelect}: Locati
           <Column flex={1} gap={8}>
             <Row gap={8} align="flex-start">
               <LocationSummary location={location} />
-              <VisibilityBadge visibility={visibility} isStale={isOffline} />
+              {!hasLargeText && badge}
             </Row>
+            {hasLargeText && <Row>{badge}</Row>}
             <CloudMeter
               cloudTotal={cloud?.value.cloudTotal ?? null}
               isStale={isOffline || cloud === null || cloud.isStale}

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActionButton} from 'components/content/ActionButton';
 import {FeedNotice} from 'components/content/FeedNotice';
@@ -21,10 +22,12 @@ import {useFeedStatus} from 'hooks/useFeedStatus';
 import {useLocations} from 'hooks/useLocations';
 import {useSavedLocationFeeds} from 'hooks/useSavedLocationFeeds';
 import type {RootScreenProps} from 'routes';
+import {GAP, SCREEN_MARGIN} from 'theme/layout';
 
 const LAST_LOCATION_NOTE = 'Alerts need a place to watch. Add another before you delete this one.';
 
 export function LocationsScreen({navigation}: RootScreenProps<'locations'>): ReactNode {
+  const insets = useSafeAreaInsets();
   const {locations, selectLocation} = useLocations();
   const {location: selectedLocation, conditions} = useConditions();
   const status = useFeedStatus(Object.values(useConditionsQueries()));
@@ -49,7 +52,7 @@ export function LocationsScreen({navigation}: RootScreenProps<'locations'>): Rea
       headerAccessory={
         <TextButton label={isEditing ? 'Done' : 'Edit'} onPress={isEditing ? stopEditing : startEditing} />
       }>
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={{paddingBottom: SCREEN_MARGIN}}>
         <SecondaryText>
           Alerts and forecasts follow the place you choose. Save a few to see where the sky is clear.
         </SecondaryText>
@@ -77,9 +80,11 @@ export function LocationsScreen({navigation}: RootScreenProps<'locations'>): Rea
           <CloudCredit />
           <CaptionText>{`${countFixedLocations(locations)} of ${MAX_SAVED_LOCATION_COUNT} saved`}</CaptionText>
         </Row>
-        <ActionButton icon="add" label="Add a place" onPress={handleAdd} />
         {!locations.some(location => location.isCurrent) && <LocateButton />}
       </ScrollContent>
+      <Column paddingHorizontal={SCREEN_MARGIN} style={{paddingTop: 8, paddingBottom: insets.bottom + GAP}}>
+        <ActionButton icon="add" label="Add a place" onPress={handleAdd} />
+      </Column>
     </Screen>
   );
 }

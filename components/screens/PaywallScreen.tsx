@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {FullBleedScroll} from 'components/content/FullBleedScroll';
@@ -18,13 +19,14 @@ import {useShowToast} from 'hooks/useToast';
 import {applyAlpha} from 'theme/colors';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from 'theme/layout';
 
-const SKY_HEIGHT = 170;
+const SKY_HEIGHT_FRACTION = 0.2;
 /** The title starts this far above the lower edge of the sky, in front of the ridges. */
 const TITLE_OVERLAP = 50;
 const CLOSE_BACKDROP_COLOR = applyAlpha('background', 0.6);
 
 export function PaywallScreen(): ReactNode {
   const insets = useSafeAreaInsets();
+  const skyHeight = insets.top + Math.round(SKY_HEIGHT_FRACTION * useWindowDimensions().height);
   const isPro = useIsPro();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
@@ -39,7 +41,7 @@ export function PaywallScreen(): ReactNode {
     <Column flex={1}>
       <FullBleedScroll alwaysBounceVertical={false}>
         <Sky
-          height={insets.top + SKY_HEIGHT}
+          height={skyHeight}
           verdict="Visible"
           style={{marginHorizontal: -SCREEN_MARGIN, marginBottom: -TITLE_OVERLAP}}
         />
