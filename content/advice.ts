@@ -36,12 +36,13 @@ function describeDaylight({observer, time}: Conditions, timeZone: string, {forma
   return `Daylight all night.${nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd\u00a0MMMM')}.` : ''}`;
 }
 
-function describeQuietSky({observer: {visibleKp}, liveKp}: Conditions): string {
+/** The reason for a None verdict in darkness. */
+export function describeQuietSky(kp: number | null, visibleKp: number | null): string {
   if (visibleKp === null) {
     return 'The aurora almost never comes this far from the poles.';
   }
-  if (liveKp !== null && isKpAtLeast(liveKp.value, visibleKp)) {
-    return 'The aurora is out of range right now.';
+  if (kp !== null && isKpAtLeast(kp, visibleKp)) {
+    return 'The aurora is out of range at this hour.';
   }
   return `Too quiet. It is visible here from about Kp ${formatThresholdKp(visibleKp)}.`;
 }
@@ -57,7 +58,7 @@ export function composeAdvice(conditions: Conditions, timeZone: string, formatte
     return 'There is no current aurora data.';
   }
   if (verdict === 'None') {
-    return describeQuietSky(conditions);
+    return describeQuietSky(conditions.liveKp?.value ?? null, conditions.observer.visibleKp);
   }
   if (isOvercast(cloudTotal)) {
     return `Cloud is in the way. Watch for gaps to the ${describeBearing(view.bearing)}.`;

@@ -11,13 +11,9 @@ import type {ForecastTimeline} from 'domain/forecastTimeline';
 import {computeGLevel} from 'domain/kp';
 import {findNextDarkDate} from 'domain/night';
 import type {NightOutlook} from 'domain/outlook';
-import {containsTime, type Interval} from 'domain/series';
+import {containsTime} from 'domain/series';
 import {isMoonBright, type Moon} from 'domain/sky';
-import {MINUTE_MS} from 'utils/duration';
 import {formatIsoDate} from 'utils/timeZone';
-
-/** Dusk or dawn can cut a window to a few minutes, which is finer than the forecast. */
-const MIN_WINDOW_DURATION_MS = 20 * MINUTE_MS;
 
 /** "Tonight" or "Saturday night". `index` counts from tonight. */
 export function formatNightName(night: NightOutlook, index: number): string {
@@ -82,13 +78,6 @@ function describeMeanCloud(meanCloud: number | null): string {
   return meanCloud === null ? 'cloud unknown' : describeCloud(meanCloud);
 }
 
-function describeWindowTime(interval: Interval, time: number, formatter: Formatter): string {
-  const isBrief = interval.start > time && interval.end - interval.start < MIN_WINDOW_DURATION_MS;
-  return isBrief
-    ? `Briefly at ${formatter.formatTime(interval.start)}`
-    : capitalizeText(describeInterval(interval, time, formatter));
-}
-
 /** "23:00 to 02:00, clear", or the reason for having no best window. */
 export function describeNightWindow(night: NightOutlook, time: number, formatter: Formatter): string {
   const {darkness, verdict, bestWindow, meanCloud} = night;
@@ -99,7 +88,7 @@ export function describeNightWindow(night: NightOutlook, time: number, formatter
     return `${verdict === null ? 'No forecast yet' : 'Unlikely'}, ${describeMeanCloud(meanCloud)}`;
   }
   const cloudText = isOvercast(bestWindow.meanCloud) ? 'clouded out' : describeMeanCloud(bestWindow.meanCloud);
-  return `${describeWindowTime(bestWindow, time, formatter)}, ${cloudText}`;
+  return `${capitalizeText(describeInterval(bestWindow, time, formatter))}, ${cloudText}`;
 }
 
 function describeNightMoon(moon: Moon): string {

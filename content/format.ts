@@ -93,6 +93,11 @@ export function formatAge(updatedAt: number, currentTime: number): string {
   return ageMs < MINUTE_MS ? 'now' : formatDuration(ageMs);
 }
 
+/** "1 day" or "2 days" */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,6 +1,6 @@
 import {maxIndex} from 'd3-array';
 
-import {formatKp, formatThresholdKp} from 'content/format';
+import {formatCount, formatKp, formatThresholdKp} from 'content/format';
 import type {Readout} from 'content/readout';
 import {STORM_LEVEL_NAMES} from 'content/stormLevels';
 import {type CalendarMonth, type DailyKp, getMonthDate, type YearSummary} from 'domain/history/calendar';
@@ -11,11 +11,6 @@ import {HOUR_MS} from 'utils/duration';
 import {formatIsoDate, type IsoDate} from 'utils/timeZone';
 
 export const SAMPLE_ARCHIVE_NOTICE = 'Sample data. Past Kp values are generated, not measured.';
-
-/** "1 day" or "2 days" */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Takes a date-fns pattern. The default gives "May 2024". */
 export function formatMonth(month: CalendarMonth, pattern = 'MMMM yyyy'): string {

@@ -5,10 +5,16 @@ import {isOvercast} from 'domain/cloud';
 import type {NightOutlook} from 'domain/outlook';
 import type {Interval} from 'domain/series';
 import {getVerdictRank} from 'domain/verdict';
+import {MINUTE_MS} from 'utils/duration';
 import {formatIsoDate} from 'utils/timeZone';
 
-/** "23:00 to 02:00", or "now to 02:00" once `interval` has started. */
+const BRIEF_BELOW_MS = 30 * MINUTE_MS;
+
+/** "23:00 to 02:00", "briefly at 06:00", or "now to 02:00" once the interval has started. */
 export function describeInterval({start, end}: Interval, time: number, {formatTime}: Formatter): string {
+  if (start > time && end - start < BRIEF_BELOW_MS) {
+    return `briefly at ${formatTime(start)}`;
+  }
   return `${start <= time ? 'now' : formatTime(start)} to ${formatTime(end)}`;
 }
 

@@ -1,10 +1,8 @@
-import {describeWhereToLook} from 'content/advice';
+import {describeQuietSky, describeWhereToLook} from 'content/advice';
 import type {Explanation} from 'content/explanations';
-import {capitalizeText, formatKp, formatNumber, type Formatter, formatThresholdKp} from 'content/format';
-import {formatCount} from 'content/history';
+import {capitalizeText, formatCount, formatKp, formatNumber, type Formatter} from 'content/format';
 import {describeMoonPhase} from 'content/sky';
 import {ARCHIVE_START_YEAR} from 'domain/history/kpArchive';
-import {isKpAtLeast} from 'domain/kp';
 import type {NamedLocation} from 'domain/location';
 import type {StayOdds} from 'domain/planning/odds';
 import type {Schedule} from 'domain/planning/schedule';
@@ -66,12 +64,7 @@ export function describeSimulation({isDark, verdict, view}: Visibility, kp: numb
   if (verdict !== null && verdict !== 'None' && view !== null) {
     return describeWhereToLook(verdict, view);
   }
-  if (visibleKp === null) {
-    return 'The aurora almost never comes this far from the poles.';
-  }
-  return isKpAtLeast(kp, visibleKp)
-    ? 'The aurora is out of range at this hour.'
-    : `Too quiet. It is visible here from about Kp ${formatThresholdKp(visibleKp)}.`;
+  return describeQuietSky(kp, visibleKp);
 }
 
 export function describeKpSource({forecast, isForecast}: SimulatedKp, {formatRecentTime}: Formatter): string {

@@ -1,5 +1,6 @@
 import tinycolor from 'tinycolor2';
 
+import {computeGLevel} from 'domain/kp';
 import type {SubstormPhase} from 'domain/substorm';
 import type {Verdict} from 'domain/verdict';
 
@@ -57,6 +58,10 @@ export const STORM_LEVEL_COLORS: ColorToken[] = [
   'storm.g4',
   'storm.g5',
 ];
+
+export function getKpColor(kp: number): ColorToken {
+  return STORM_LEVEL_COLORS[computeGLevel(kp)];
+}
 
 export function applyAlpha(token: ColorToken, alpha: number): string {
   return tinycolor(PALETTE[token]).setAlpha(alpha).toRgbString();

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {Rect} from 'react-native-svg';
 
-import {type ChartScale, getKpColor} from 'components/charts/kpScale';
-import {PALETTE} from 'theme/colors';
+import {type ChartScale} from 'components/charts/kpScale';
+import {getKpColor, PALETTE} from 'theme/colors';
 
 /** Kp 0 keeps a stub, which tells it apart from a gap. */
 const MIN_HEIGHT = 2;

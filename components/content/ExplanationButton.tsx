@@ -25,7 +25,7 @@ export function ExplanationButton({explanation, caption, style}: ExplanationButt
         onPress={openSheet}
         style={style}>
         <Row gap={4} justify="flex-end">
-          {caption !== undefined && <CaptionText>{caption}</CaptionText>}
+          {caption !== undefined && <CaptionText isCompact>{caption}</CaptionText>}
           <Icon name="information-circle-outline" size={caption === undefined ? 24 : 15} color="text.muted" />
         </Row>
       </TouchTarget>

@@ -4,11 +4,11 @@ import {Line} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
 import {KpBar} from 'components/charts/KpBar';
-import {type ChartScale, getKpColor} from 'components/charts/kpScale';
+import {type ChartScale} from 'components/charts/kpScale';
 import type {ForecastTimeline, KpInterval} from 'domain/forecastTimeline';
 import {computeGLevel, convertToThirds} from 'domain/kp';
 import {findRuns} from 'domain/series';
-import {PALETTE} from 'theme/colors';
+import {getKpColor, PALETTE} from 'theme/colors';
 
 const BAR_GAP = 2;
 const MIN_LABELED_GAP_WIDTH = 68;

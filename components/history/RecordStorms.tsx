@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 
-import {getKpColor} from 'components/charts/kpScale';
 import {Badge} from 'components/content/Badge';
 import {Card} from 'components/content/Card';
 import {Column, TouchTarget} from 'components/core';
@@ -9,6 +8,7 @@ import {BodyText, CaptionText} from 'components/text';
 import {formatKp} from 'content/format';
 import {type CalendarMonth, getUtcMonth} from 'domain/history/calendar';
 import type {MeasuredDay} from 'domain/history/kpArchive';
+import {getKpColor} from 'theme/colors';
 import {CARD_PADDING, CONTROL_RADIUS} from 'theme/layout';
 import {formatIsoDate} from 'utils/timeZone';
 

@@ -5,7 +5,8 @@ import Svg, {G, Path, Rect} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
 import {buildCalendarPaths, CALENDAR_ROW_HEIGHT} from 'components/history/calendarPaths';
-import {formatCount, formatMonth} from 'content/history';
+import {formatCount} from 'content/format';
+import {formatMonth} from 'content/history';
 import {type CalendarMonth, countDaysAtKp, type DailyKp, MONTHS_PER_YEAR} from 'domain/history/calendar';
 import {STORM_KP} from 'domain/kp';
 import {PALETTE} from 'theme/colors';

@@ -4,7 +4,8 @@ import {Card} from 'components/content/Card';
 import {Column, MeasuredWidth, Row} from 'components/core';
 import {YearCalendar} from 'components/history/YearCalendar';
 import {CaptionText, SecondaryText} from 'components/text';
-import {composeYearTitle, describeVisibleDays, formatCount} from 'content/history';
+import {formatCount} from 'content/format';
+import {composeYearTitle, describeVisibleDays} from 'content/history';
 import type {CalendarMonth, YearSummary} from 'domain/history/calendar';
 import {STORM_LEVEL_COLORS} from 'theme/colors';
 

@@ -1,8 +1,7 @@
 /** The geometry and colors of the year calendar: one row per month, one cell per day. */
-import {getKpColor} from 'components/charts/kpScale';
 import type {DailyKp} from 'domain/history/calendar';
 import {isKpAtLeast, STORM_KP} from 'domain/kp';
-import type {ColorToken} from 'theme/colors';
+import {type ColorToken, getKpColor} from 'theme/colors';
 import {roundToDigits} from 'utils/math';
 
 export const CALENDAR_ROW_HEIGHT = 17;

@@ -1,9 +1,10 @@
 import {scaleLinear} from 'd3-scale';
 import type {ReactNode} from 'react';
-import Svg, {G, Line, Rect} from 'react-native-svg';
+import Svg, {G, Rect} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
 import {CloudCell} from 'components/charts/CloudCell';
+import {NowMarker} from 'components/charts/NowMarker';
 import type {Formatter} from 'content/format';
 import type {OutlookHour} from 'domain/outlook';
 import {containsTime, findRuns} from 'domain/series';
@@ -112,17 +113,7 @@ export function TonightChart({width, hours, time, formatter, isStale}: TonightCh
             {formatter.formatHour(start)}
           </ChartLabel>
         ))}
-      {containsTime(span, time) && (
-        <Line
-          x1={scaleTime(time) - BAR_GAP / 2}
-          x2={scaleTime(time) - BAR_GAP / 2}
-          y1={1}
-          y2={ROW_Y.moon + 9}
-          stroke={PALETTE.text}
-          strokeWidth={1.5}
-          strokeLinecap="round"
-        />
-      )}
+      {containsTime(span, time) && <NowMarker x={scaleTime(time) - BAR_GAP / 2} top={1} bottom={ROW_Y.moon + 9} />}
     </Svg>
   );
 }

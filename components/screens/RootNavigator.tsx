@@ -18,6 +18,7 @@ import {ShotScreen} from 'components/screens/ShotScreen';
 import {ShotsScreen} from 'components/screens/ShotsScreen';
 import {TabsNavigator} from 'components/screens/TabsNavigator';
 import {WidgetsScreen} from 'components/screens/WidgetsScreen';
+import {useDailyKpFeed} from 'hooks/useDailyKpFeed';
 import {useForegroundChecks} from 'hooks/useForegroundChecks';
 import {useLinking} from 'hooks/useLinking';
 import {usePositionRefresh} from 'hooks/usePositionRefresh';
@@ -32,6 +33,8 @@ function ForegroundTasks(): ReactNode {
   usePositionRefresh();
   useForegroundChecks();
   useWidgetUpdates();
+  // The feed holds only 30 days, so History would have gaps if it were downloaded only there.
+  useDailyKpFeed();
   return null;
 }
 

@@ -27,6 +27,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Gesture Handler's web build resets touch-action, so a touch on a chart would not scroll. */
+      [data-testid$='-chart'] {
+        touch-action: pan-y !important;
+      }
       /* A wide window shows the app at phone size. The transform keeps modals inside the frame. */
       @media (min-width: 600px) {
         html {

@@ -1,4 +1,3 @@
-import {getKpColor} from 'components/charts/kpScale';
 import {computeConditions} from 'domain/conditions';
 import {computeForecastTimeline} from 'domain/forecastTimeline';
 import {createObserver} from 'domain/observer';
@@ -6,6 +5,7 @@ import {computeOutlook} from 'domain/outlook';
 import {parseKpForecast} from 'network/kpForecast';
 import {EDINBURGH} from 'tests/coordinates';
 import {readRecording} from 'tests/recordings/recordings';
+import {getKpColor} from 'theme/colors';
 
 function loadConditions(recordingPath, isoTime) {
   const time = Date.parse(isoTime);

@@ -2,9 +2,8 @@ import {max} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 
 import type {KpInterval} from 'domain/forecastTimeline';
-import {computeGLevel} from 'domain/kp';
 import {findRuns} from 'domain/series';
-import {type ColorToken, STORM_LEVEL_COLORS} from 'theme/colors';
+import {getKpColor} from 'theme/colors';
 import {TEXT_STYLES} from 'widgets/drawings/layout';
 import {type Box, createRectangles, createText, type Primitive} from 'widgets/primitives';
 
@@ -31,10 +30,6 @@ interface ChartBounds {
   bottom: number;
 }
 
-export function getKpPaint(kp: number): ColorToken {
-  return STORM_LEVEL_COLORS[computeGLevel(kp)];
-}
-
 /** Draws consecutive `bars` over shaded dark hours. A bar without a Kp stays empty. */
 export function drawKpChart(bars: KpBar[], labels: AxisLabel[], {left, right, top, bottom}: ChartBounds): Primitive[] {
   const scaleTime = scaleLinear([bars[0].start, bars[bars.length - 1].end], [left, right]);
@@ -53,7 +48,7 @@ export function drawKpChart(bars: KpBar[], labels: AxisLabel[], {left, right, to
     }
     const height = scaleHeight(kp);
     const x = scaleTime((start + end) / 2) - barWidth / 2;
-    return [createRectangles(getKpPaint(kp), [[x, bottom - height, barWidth, height]], 2.5)];
+    return [createRectangles(getKpColor(kp), [[x, bottom - height, barWidth, height]], 2.5)];
   }
 
   return [

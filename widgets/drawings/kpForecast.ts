@@ -4,8 +4,9 @@ import {formatKp, type Formatter} from 'content/format';
 import {describeStormLevel} from 'content/widgets';
 import {computeForecastTimeline} from 'domain/forecastTimeline';
 import {containsTime} from 'domain/series';
+import {getKpColor} from 'theme/colors';
 import {WIDGET_CATALOG} from 'widgets/catalog';
-import {type AxisLabel, drawKpChart, getKpPaint, type KpBar} from 'widgets/drawings/kpChart';
+import {type AxisLabel, drawKpChart, type KpBar} from 'widgets/drawings/kpChart';
 import {
   CARD_BACKGROUND,
   drawHeader,
@@ -68,7 +69,7 @@ function drawSmallLayout(bars: KpBar[], peak: Peak, formatter: Formatter): Primi
   const right = RIGHT_EDGES.small;
   return [
     createText('24 h', right, HEADER_BASELINE, TEXT_STYLES.endCaption),
-    createText(formatKp(peak.kp), MARGIN, 62, {...TEXT_STYLES.value, paint: getKpPaint(peak.kp)}),
+    createText(formatKp(peak.kp), MARGIN, 62, {...TEXT_STYLES.value, paint: getKpColor(peak.kp)}),
     createText(peak.label, right, 47, TEXT_STYLES.endCaption),
     createText(peak.timeText, right, 62, {...TEXT_STYLES.endCaption, paint: 'text', weight: 'bold'}),
     ...drawKpChart(bars, listHourLabels(bars, formatter), SMALL_CHART),
@@ -77,7 +78,7 @@ function drawSmallLayout(bars: KpBar[], peak: Peak, formatter: Formatter): Primi
 
 function drawMediumLayout(bars: KpBar[], peak: Peak, formatter: Formatter): Primitive[] {
   return [
-    createText(formatKp(peak.kp), MARGIN, 62, {...TEXT_STYLES.value, paint: getKpPaint(peak.kp)}),
+    createText(formatKp(peak.kp), MARGIN, 62, {...TEXT_STYLES.value, paint: getKpColor(peak.kp)}),
     createText(describeStormLevel(peak.kp), MARGIN, 82, TEXT_STYLES.body),
     createText(peak.label, MARGIN, 139, TEXT_STYLES.caption),
     createText(peak.timeText, MARGIN, FOOTER_BASELINE, TEXT_STYLES.label),
