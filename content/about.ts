@@ -12,7 +12,7 @@ export const PRIVACY_TERMS = [
     text: 'Like any website, NOAA, NASA and Open-Meteo see your IP address. NOAA and NASA are never sent a location.',
   },
   {
-    title: 'What the street map reveals',
+    title: 'What the standard map reveals',
     text: 'Its tiles come from Apple or Google, who see the area you view. Google’s Maps SDK also collects device details, your IP address and crash data. The polar map is drawn on your phone and sends nothing.',
   },
 ];

@@ -3,7 +3,7 @@ import {dependencies} from 'package.json';
 
 const {notices, texts} = loadLicenseCatalog();
 
-it('has a notice for every runtime dependency (after adding one, run scripts/generateLicenses.ts)', () => {
+it('has a notice for every runtime dependency (regenerate with npm run data:licenses)', () => {
   const missingNames = Object.keys(dependencies).filter(name => !notices.some(notice => notice.name === name));
 
   expect(missingNames).toEqual([]);

@@ -4,11 +4,9 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 import {ActionButton} from 'components/content/ActionButton';
-import {Sheet} from 'components/content/Sheet';
+import {FormSheet} from 'components/form/FormSheet';
 import {InputField} from 'components/form/InputField';
-import {BodyText} from 'components/text';
 import {MAX_LOCATION_NAME_LENGTH, type SavedLocation} from 'domain/location';
-import {useDisclosure} from 'hooks/useDisclosure';
 import {useLocations} from 'hooks/useLocations';
 
 const nameFormSchema = z.object({
@@ -31,7 +29,6 @@ interface RenameLocationSheetProps {
 
 export function RenameLocationSheet({location, onClose}: RenameLocationSheetProps): ReactNode {
   const {renameLocation} = useLocations();
-  const [isConfirmingDiscard, askToDiscard, resumeEditing] = useDisclosure();
   const {
     control,
     handleSubmit,
@@ -46,18 +43,8 @@ export function RenameLocationSheet({location, onClose}: RenameLocationSheetProp
     })();
   }
 
-  // The question reuses the mounted Sheet: iOS cannot present a modal while it dismisses another.
-  if (isConfirmingDiscard) {
-    return (
-      <Sheet title="Discard the new name?" onClose={resumeEditing}>
-        <BodyText color="text.muted">{`This place will still be called ${location.name}.`}</BodyText>
-        <ActionButton variant="destructive" label="Discard" onPress={onClose} />
-        <ActionButton variant="plain" label="Keep editing" onPress={resumeEditing} />
-      </Sheet>
-    );
-  }
   return (
-    <Sheet title="Rename" onClose={isDirty ? askToDiscard : onClose}>
+    <FormSheet title="Rename" isDirty={isDirty} onClose={onClose}>
       <InputField
         control={control}
         name="name"
@@ -69,6 +56,6 @@ export function RenameLocationSheet({location, onClose}: RenameLocationSheetProp
         onSubmitEditing={handleSave}
       />
       <ActionButton label="Save" onPress={handleSave} isBusy={isSubmitting} />
-    </Sheet>
+    </FormSheet>
   );
 }
