@@ -2,6 +2,7 @@ import 'tsx/cjs';
 
 import type {ExpoConfig} from 'expo/config';
 
+import {version} from 'package.json';
 import {APP_GROUP, WIDGET_PLUGINS} from 'plugins/widgetPlugins';
 import {PALETTE} from 'theme/colors';
 
@@ -13,7 +14,7 @@ const config: ExpoConfig = {
   name: 'Aurora Alert',
   slug: 'aurora-alert',
   scheme: 'aurora-alert',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',

@@ -1,6 +1,7 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {computeIntervalMinutes} from 'domain/alerts/cadence';
+import {getVerdictRank} from 'domain/verdict';
 import {useAlertCheck} from 'hooks/useAlertCheck';
 import {useAlertSettings} from 'hooks/useAlertSettings';
 import {useConditions} from 'hooks/useConditions';
@@ -20,12 +21,12 @@ export function useForegroundChecks(): void {
   const {verdict} = conditions.visibility;
   const onsetAt = conditions.substorm.phase === 'Onset' ? conditions.substorm.lastOnsetAt : null;
 
-  // A new verdict, location or setting can make an alert due, or a scheduled heads-up wrong.
+  // A new location or setting can make an alert due, or a scheduled heads-up wrong.
   useEffect(() => {
     if (isForeground) {
       startCheck('foreground');
     }
-  }, [startCheck, isForeground, verdict, location, savedSettings, effectiveSettings.isPro]);
+  }, [startCheck, isForeground, location, savedSettings, effectiveSettings.isPro]);
 
   useEffect(() => {
     if (isForeground) {
@@ -33,6 +34,15 @@ export function useForegroundChecks(): void {
       return () => clearInterval(timer);
     }
   }, [startCheck, isForeground, intervalMinutes]);
+
+  // The first known verdict is left to the check that started with the app.
+  const previousVerdict = useRef(verdict);
+  useEffect(() => {
+    if (previousVerdict.current !== null && getVerdictRank(verdict) > getVerdictRank(previousVerdict.current)) {
+      startCheck('foreground');
+    }
+    previousVerdict.current = verdict;
+  }, [startCheck, verdict]);
 
   useEffect(() => {
     if (onsetAt !== null) {

@@ -75,7 +75,7 @@ it('writes nothing over a value that it could not read', async () => {
   expect(await store.loadValue()).toEqual([1]);
 });
 
-it('restores the previous value when a write fails', async () => {
+it('keeps the previous value when a write fails', async () => {
   const storage = createStorage('{"version": 1, "value": [1]}');
   jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
   const store = new Store(storage, LIST);

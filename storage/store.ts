@@ -40,22 +40,16 @@ export class Store<Value> {
     return this.enqueueOperation(() => this.ensureLoaded());
   }
 
-  /** Publishes the new value at once. If the write fails, it restores the previous value and rejects. */
+  /** Publishes the new value once it is written. If the write fails, the previous value stays and this rejects. */
   updateValue(computeValue: (previousValue: Value) => Value): Promise<Value> {
     return this.enqueueOperation(async () => {
       const previousValue = await this.ensureLoaded();
       const value = computeValue(previousValue);
-      if (value === previousValue) {
-        return value;
-      }
-      this.publishSnapshot({status: 'ready', value});
-      try {
+      if (value !== previousValue) {
         await this.writeValue(value);
-        return value;
-      } catch (error) {
-        this.publishSnapshot({status: 'ready', value: previousValue});
-        throw error;
+        this.publishSnapshot({status: 'ready', value});
       }
+      return value;
     });
   }
 
