@@ -1,13 +1,15 @@
 import {useState} from 'react';
 
-/** Wraps `action` for a button that is disabled while it runs. */
-export function useBusyAction(action: () => Promise<unknown>): [isBusy: boolean, handlePress: () => Promise<void>] {
+/** Wraps `action` for a control that shows whether it is running. */
+export function useBusyAction<Result>(
+  action: () => Promise<Result>,
+): [isBusy: boolean, runAction: () => Promise<Result>] {
   const [isBusy, setIsBusy] = useState(false);
 
-  async function handlePress(): Promise<void> {
+  function runAction(): Promise<Result> {
     setIsBusy(true);
-    await action().finally(() => setIsBusy(false));
+    return action().finally(() => setIsBusy(false));
   }
 
-  return [isBusy, handlePress];
+  return [isBusy, runAction];
 }

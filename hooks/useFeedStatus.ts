@@ -10,6 +10,8 @@ export interface FeedStatus {
   state: 'ready' | 'loading' | 'offline' | 'failed';
   isOffline: boolean;
   isFetching: boolean;
+  /** Unlike `isFetching`, this is false during the retry of a failed download. */
+  isFetchingWithoutFailure: boolean;
   failedLabels: string[];
   hasEveryFeedFailed: boolean;
   lastUpdatedAt: number | null;
@@ -42,6 +44,7 @@ export function useFeedStatus(allQueries: FeedQuery<unknown>[]): FeedStatus {
     state: selectState(lastUpdatedAt !== null, isOffline, hasEveryFeedFailed),
     isOffline,
     isFetching,
+    isFetchingWithoutFailure: isFetching && failedQueries.length === 0,
     failedLabels: [...new Set(failedQueries.map(query => query.label))],
     hasEveryFeedFailed,
     lastUpdatedAt,

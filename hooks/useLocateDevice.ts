@@ -1,6 +1,5 @@
-import {useState} from 'react';
-
 import {CURRENT_LOCATION_ID} from 'domain/location';
+import {useBusyAction} from 'hooks/useBusyAction';
 import {useSaveAction} from 'hooks/useSaveAction';
 import {useServices} from 'hooks/useServices';
 import {saveCurrentPosition, selectLocation} from 'tasks/savedLocations';
@@ -16,7 +15,6 @@ interface LocateHandle {
 export function useLocateDevice(): LocateHandle {
   const services = useServices();
   const awaitSave = useSaveAction();
-  const [isLocating, setIsLocating] = useState(false);
 
   async function selectDevicePosition(): Promise<LocateResult> {
     if ((await services.location.foregroundPermission.requestAccess()) !== 'granted') {
@@ -30,10 +28,6 @@ export function useLocateDevice(): LocateHandle {
     return (await awaitSave(write)) ? 'located' : 'unsaved';
   }
 
-  function locateDevice(): Promise<LocateResult> {
-    setIsLocating(true);
-    return selectDevicePosition().finally(() => setIsLocating(false));
-  }
-
+  const [isLocating, locateDevice] = useBusyAction(selectDevicePosition);
   return {isLocating, locateDevice};
 }

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 
 import {LabeledValue} from 'components/camera/LabeledValue';
-import {Row, TouchTarget} from 'components/core';
+import {Row} from 'components/core';
+import {RadioOption} from 'components/form/RadioOption';
 import {CONTROL_LABELS} from 'content/camera';
 import {CONTROL_NAMES, type ControlName} from 'domain/exposure/request';
 
@@ -16,20 +17,16 @@ export function ControlSelector({values, selected, onSelect}: ControlSelectorPro
   function renderControl(control: ControlName): ReactNode {
     const {short, full} = CONTROL_LABELS[control];
 
-    function handlePress(): void {
-      onSelect(control);
-    }
-
     return (
-      <TouchTarget
+      <RadioOption
         key={control}
-        role="radio"
-        aria-checked={control === selected}
+        value={control}
+        isSelected={control === selected}
         aria-label={`${full} ${values[control]}`}
-        onPress={handlePress}
+        onSelect={onSelect}
         style={{flex: 1, paddingTop: 12, paddingBottom: 4}}>
         <LabeledValue label={short} value={values[control]} color={control === selected ? 'accent' : 'text'} />
-      </TouchTarget>
+      </RadioOption>
     );
   }
 

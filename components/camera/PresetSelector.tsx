@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {Icon, Row, TouchTarget} from 'components/core';
+import {Icon, Row} from 'components/core';
+import {RadioOption} from 'components/form/RadioOption';
 import {SecondaryText} from 'components/text';
 import {PRESET_NAMES, type PresetName} from 'domain/exposure/request';
 import {useHasLargeText} from 'hooks/useHasLargeText';
@@ -20,17 +21,13 @@ export function PresetSelector({selected, suggested, onSelect}: PresetSelectorPr
   function renderPreset(preset: PresetName): ReactNode {
     const isSelected = preset === selected;
 
-    function handlePress(): void {
-      onSelect(preset);
-    }
-
     return (
-      <TouchTarget
+      <RadioOption
         key={preset}
-        role="radio"
-        aria-checked={isSelected}
+        value={preset}
+        isSelected={isSelected}
         aria-label={preset === suggested ? `${preset}, suggested` : preset}
-        onPress={handlePress}
+        onSelect={onSelect}
         style={{borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: PALETTE[isSelected ? 'accent' : 'surface.raised']}}>
         <Row gap={5} paddingHorizontal={hasLargeText ? 10 : 16}>
           {preset === suggested && <Icon name="sparkles" size={13} color={isSelected ? 'background' : 'accent'} />}
@@ -38,7 +35,7 @@ export function PresetSelector({selected, suggested, onSelect}: PresetSelectorPr
             {preset}
           </SecondaryText>
         </Row>
-      </TouchTarget>
+      </RadioOption>
     );
   }
 

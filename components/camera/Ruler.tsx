@@ -1,10 +1,10 @@
 import {type ReactNode, useState} from 'react';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 
 import {RulerScale, STOP_WIDTH} from 'components/camera/RulerScale';
 import {RoundButton} from 'components/content/RoundButton';
-import {Column, Row} from 'components/core';
+import {Column, createStepActionProps, Row} from 'components/core';
 import {useServices} from 'hooks/useServices';
 import {clampValue} from 'utils/math';
 
@@ -46,8 +46,8 @@ export function Ruler({label, valueText, stopCount, stopIndex, onChange}: RulerP
     selectStop(stopIndex + 1);
   }
 
-  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
-    selectStop(stopIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  function handleStep(step: number): void {
+    selectStop(stopIndex + step);
   }
 
   return (
@@ -66,8 +66,7 @@ export function Ruler({label, valueText, stopCount, stopIndex, onChange}: RulerP
             accessibilityRole="adjustable"
             aria-label={label}
             aria-valuetext={valueText}
-            accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-            onAccessibilityAction={handleAccessibilityAction}>
+            {...createStepActionProps(handleStep)}>
             <RulerScale height={RULER_HEIGHT} stopCount={stopCount} stopIndex={stopIndex} />
           </View>
         </GestureDetector>

@@ -1,14 +1,13 @@
 import {minIndex} from 'd3-array';
 import {type ReactNode, useState} from 'react';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
 import {ReadoutTooltip} from 'components/charts/ReadoutTooltip';
 import {useReadoutGesture} from 'components/charts/useReadoutGesture';
+import {createStepActionProps} from 'components/core';
 import type {Readout} from 'content/readout';
 import {clampValue} from 'utils/math';
-
-const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface TouchReadoutProps<Item> {
   /** What a screen reader says in place of the chart. */
@@ -47,8 +46,7 @@ export function TouchReadout<Item>({
   const item = selectedIndex === null ? undefined : items.at(selectedIndex);
   const selection = item === undefined ? null : {x: getItemX(item), readout: describeItem(item)};
 
-  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+  function handleStep(step: number): void {
     setSteppedIndex(clampValue(steppedIndex === null ? initialIndex : steppedIndex + step, 0, items.length - 1));
   }
 
@@ -60,8 +58,7 @@ export function TouchReadout<Item>({
         accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuetext={selection ? `${selection.readout.label}: ${selection.readout.value}` : undefined}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}>
+        {...createStepActionProps(handleStep)}>
         <View aria-hidden style={{pointerEvents: 'none'}}>
           {children}
         </View>

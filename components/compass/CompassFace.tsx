@@ -1,12 +1,10 @@
 import {range} from 'd3-array';
-import {arc} from 'd3-shape';
 import type {ReactNode} from 'react';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 
+import {createSectorPaths} from 'components/compass/sectorPaths';
 import type {LookTarget} from 'domain/compass/lookTarget';
 import {rotatePoint} from 'domain/map/projection';
-import {SECTOR_COUNT, SECTOR_WIDTH} from 'domain/ovalView';
-import {RADIANS_PER_DEGREE} from 'domain/sphere';
 import {PALETTE} from 'theme/colors';
 import {createIntensityScale} from 'theme/map';
 
@@ -15,16 +13,7 @@ const VIEW_BOX = '-100 -100 200 200';
 const ARROW_PATH = 'M0,-41L18,30L0,20L-18,30Z';
 const DAYLIGHT_OPACITY = 0.55;
 
-const SECTOR_PATHS = range(SECTOR_COUNT).map(
-  sectorIndex =>
-    arc().cornerRadius(1.5)({
-      innerRadius: 83,
-      outerRadius: 100,
-      startAngle: (sectorIndex - 0.5) * SECTOR_WIDTH * RADIANS_PER_DEGREE,
-      endAngle: (sectorIndex + 0.5) * SECTOR_WIDTH * RADIANS_PER_DEGREE,
-      padAngle: 0.022,
-    }) ?? '',
-);
+const SECTOR_PATHS = createSectorPaths({innerRadius: 83, outerRadius: 100, cornerRadius: 1.5, padAngle: 0.022});
 
 function createTickPath(stepDegrees: number, innerRadius: number): string {
   return range(0, 360, stepDegrees)

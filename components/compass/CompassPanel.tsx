@@ -6,7 +6,7 @@ import {CompassHeadline} from 'components/compass/CompassHeadline';
 import {DirectionCards} from 'components/compass/DirectionCards';
 import {SensorHint} from 'components/compass/SensorHint';
 import {FeedNotice} from 'components/content/FeedNotice';
-import {Notice} from 'components/content/Notice';
+import {RetryNotice} from 'components/content/RetryNotice';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Column} from 'components/core';
 import {findLookTarget} from 'domain/compass/lookTarget';
@@ -25,15 +25,11 @@ interface CompassPanelProps {
 
 /** The compass works without data, so having none is a notice and does not replace it. */
 function DataNotice({status}: Pick<CompassPanelProps, 'status'>): ReactNode {
-  const action = {label: 'Retry', onPress: status.refreshFeeds};
-  switch (status.state) {
-    case 'offline':
-      return <Notice icon="cloud-offline-outline" message="You are offline." action={action} />;
-    case 'failed':
-      return <Notice icon="warning-outline" message="Could not load the aurora data." action={action} />;
-    default:
-      return <FeedNotice status={status} />;
+  if (status.state === 'ready' || status.state === 'loading') {
+    return <FeedNotice status={status} />;
   }
+  const message = status.isOffline ? 'You are offline.' : 'Could not load the aurora data.';
+  return <RetryNotice isOffline={status.isOffline} message={message} onRetry={status.refreshFeeds} />;
 }
 
 export function CompassPanel({status, topInset}: CompassPanelProps): ReactNode {
@@ -43,9 +39,7 @@ export function CompassPanel({status, topInset}: CompassPanelProps): ReactNode {
   const headingStore = useHeadingStore(location);
   const sensorStatus = useSyncExternalStore(headingStore.subscribe, () => headingStore.status);
   const target = useMemo(() => findLookTarget(observer, visibility), [observer, visibility]);
-  const isLoading =
-    target.kind === 'unknown' &&
-    (status.state === 'loading' || (status.isFetching && status.failedLabels.length === 0));
+  const isLoading = target.kind === 'unknown' && (status.state === 'loading' || status.isFetchingWithoutFailure);
   const isStale = status.isOffline || target.kind === 'unknown';
 
   return (

@@ -2,18 +2,12 @@ import type {ReactNode} from 'react';
 
 import {Icon, type IconName, Row} from 'components/core';
 import {SecondaryText} from 'components/text';
-import type {Verdict} from 'domain/verdict';
-import {applyAlpha, type ColorToken, VERDICT_COLORS} from 'theme/colors';
+import {applyAlpha, type ColorToken} from 'theme/colors';
 
 interface BadgeProps {
   label: string;
   color: ColorToken;
   icon?: IconName;
-}
-
-interface VerdictBadgeProps {
-  verdict: Verdict | null;
-  isStale?: boolean;
 }
 
 export function Badge({label, color, icon}: BadgeProps): ReactNode {
@@ -31,11 +25,5 @@ export function Badge({label, color, icon}: BadgeProps): ReactNode {
         {label}
       </SecondaryText>
     </Row>
-  );
-}
-
-export function VerdictBadge({verdict, isStale}: VerdictBadgeProps): ReactNode {
-  return (
-    <Badge label={verdict ?? 'Unknown'} color={verdict === null || isStale ? 'text.stale' : VERDICT_COLORS[verdict]} />
   );
 }

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {Notice} from 'components/content/Notice';
+import {RetryNotice} from 'components/content/RetryNotice';
 import type {FeedStatus} from 'hooks/useFeedStatus';
 import {useFormatter} from 'hooks/useFormatter';
 
@@ -15,13 +15,10 @@ export function FeedNotice({status}: FeedNoticeProps): ReactNode {
   if (lastUpdatedAt === null || (!isOffline && failedLabels.length === 0)) {
     return null;
   }
-  const action = {label: 'Retry', onPress: status.refreshFeeds};
   const lastUpdated = `Last updated ${formatter.formatRecentTime(lastUpdatedAt)}.`;
-  if (isOffline) {
-    return <Notice icon="cloud-offline-outline" message={`Offline. ${lastUpdated}`} action={action} />;
-  }
-  const message = status.hasEveryFeedFailed
+  const failureMessage = status.hasEveryFeedFailed
     ? `Could not update. ${lastUpdated}`
     : `Could not update: ${failedLabels.join(', ')}.`;
-  return <Notice icon="warning-outline" message={message} action={action} />;
+  const message = isOffline ? `Offline. ${lastUpdated}` : failureMessage;
+  return <RetryNotice isOffline={isOffline} message={message} onRetry={status.refreshFeeds} />;
 }

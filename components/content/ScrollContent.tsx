@@ -1,8 +1,9 @@
 import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
-import {type ComponentRef, type ReactNode, type Ref, use, useState} from 'react';
+import {type ComponentRef, type ReactNode, type Ref, use} from 'react';
 import {RefreshControl, ScrollView, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useBusyAction} from 'hooks/useBusyAction';
 import {PALETTE} from 'theme/colors';
 import {GAP, SCREEN_MARGIN} from 'theme/layout';
 
@@ -16,12 +17,9 @@ interface ScrollContentProps extends ScrollViewProps {
 export function ScrollContent({onRefresh, contentContainerStyle, ...scrollProps}: ScrollContentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function handleRefresh(): void {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
+  const [isRefreshing, handleRefresh] = useBusyAction(async () => {
+    await onRefresh?.();
+  });
 
   return (
     <ScrollView

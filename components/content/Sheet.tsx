@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView} from 'react-native';
+import {KeyboardAvoidingView, Pressable, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RoundButton} from 'components/content/RoundButton';
 import {ToastOutlet} from 'components/content/ToastOutlet';
-import {Column, Row} from 'components/core';
+import {Column, FullScreenModal, Row} from 'components/core';
 import {HeadingText} from 'components/text';
 import {applyAlpha} from 'theme/colors';
 import {GAP, SCREEN_MARGIN} from 'theme/layout';
@@ -25,7 +25,7 @@ interface SheetProps {
 export function Sheet({title, onClose, children}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <FullScreenModal onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{flex: 1, backgroundColor: BACKDROP_COLOR}}>
         <Pressable accessible={false} onPress={onClose} style={{flexGrow: 1, minHeight: insets.top + SCREEN_MARGIN}} />
         <Column
@@ -56,6 +56,6 @@ export function Sheet({title, onClose, children}: SheetProps): ReactNode {
         </Column>
       </KeyboardAvoidingView>
       <ToastOutlet />
-    </Modal>
+    </FullScreenModal>
   );
 }

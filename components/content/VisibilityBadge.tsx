@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {Badge, VerdictBadge} from 'components/content/Badge';
+import {Badge} from 'components/content/Badge';
+import {VerdictBadge} from 'components/content/VerdictBadge';
 import type {Visibility} from 'domain/visibility';
 
 interface VisibilityBadgeProps {

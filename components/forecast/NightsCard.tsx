@@ -1,10 +1,9 @@
 import {Fragment, type ReactNode} from 'react';
-import Svg from 'react-native-svg';
 
-import {VerdictBadge} from 'components/content/Badge';
 import {Card} from 'components/content/Card';
+import {VerdictBadge} from 'components/content/VerdictBadge';
 import {Column, Row, Separator} from 'components/core';
-import {MoonDisc} from 'components/sky/MoonDisc';
+import {MoonIcon} from 'components/sky/MoonIcon';
 import {BodyText, CaptionText, SecondaryText} from 'components/text';
 import {describeNightDetails, describeNightWindow, formatNightName} from 'content/forecast';
 import type {NightOutlook} from 'domain/outlook';
@@ -45,15 +44,7 @@ function NightRow({night, name, isStale}: NightRowProps): ReactNode {
         <SecondaryText color={isStale ? 'text.stale' : 'text.muted'}>{windowText}</SecondaryText>
         {details !== null && (
           <Row gap={6} style={{marginTop: 2}}>
-            <Svg width={2 * MOON_RADIUS} height={2 * MOON_RADIUS} style={{flexShrink: 0}}>
-              <MoonDisc
-                x={MOON_RADIUS}
-                y={MOON_RADIUS}
-                radius={MOON_RADIUS}
-                moon={night.moon}
-                isSouthern={location.lat < 0}
-              />
-            </Svg>
+            <MoonIcon radius={MOON_RADIUS} moon={night.moon} isSouthern={location.lat < 0} />
             <CaptionText color="text.stale">{details}</CaptionText>
           </Row>
         )}

@@ -1,21 +1,19 @@
 import Slider from '@react-native-community/slider';
 import type {ReactNode} from 'react';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {View} from 'react-native';
 
+import {createStepActionProps} from 'components/core';
 import {formatKp} from 'content/format';
 import {convertToThirds, MAX_KP} from 'domain/kp';
 import {PALETTE} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/layout';
 import {clampValue} from 'utils/math';
 
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
-
 interface KpSliderProps {
   /** Spoken by screen readers. */
   label: string;
   value: number;
   min?: number;
-  max?: number;
   /** Called for every step of a drag. */
   onChange: (kp: number) => void;
   /** Called when a drag ends, and after each screen reader step. */
@@ -23,7 +21,7 @@ interface KpSliderProps {
 }
 
 /** Selects a Kp value in thirds. */
-export function KpSlider({label, value, min = 0, max = MAX_KP, onChange, onChangeEnd}: KpSliderProps): ReactNode {
+export function KpSlider({label, value, min = 0, onChange, onChangeEnd}: KpSliderProps): ReactNode {
   function handleValueChange(thirds: number): void {
     onChange(thirds / 3);
   }
@@ -32,9 +30,8 @@ export function KpSlider({label, value, min = 0, max = MAX_KP, onChange, onChang
     onChangeEnd?.(thirds / 3);
   }
 
-  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
-    const step = event.nativeEvent.actionName === 'increment' ? 1 : -1;
-    const thirds = clampValue(convertToThirds(value) + step, convertToThirds(min), convertToThirds(max));
+  function handleStep(step: number): void {
+    const thirds = clampValue(convertToThirds(value) + step, convertToThirds(min), convertToThirds(MAX_KP));
     handleValueChange(thirds);
     handleSlidingComplete(thirds);
   }
@@ -46,15 +43,14 @@ export function KpSlider({label, value, min = 0, max = MAX_KP, onChange, onChang
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={`Kp ${formatKp(value)}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}>
+      {...createStepActionProps(handleStep)}>
       <View aria-hidden>
         <Slider
           tapToSeek
           step={1}
           value={convertToThirds(value)}
           minimumValue={convertToThirds(min)}
-          maximumValue={convertToThirds(max)}
+          maximumValue={convertToThirds(MAX_KP)}
           onValueChange={handleValueChange}
           onSlidingComplete={handleSlidingComplete}
           minimumTrackTintColor={PALETTE.accent}

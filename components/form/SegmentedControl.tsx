@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {Row, TouchTarget} from 'components/core';
+import {Row} from 'components/core';
+import {RadioOption} from 'components/form/RadioOption';
 import {BodyText} from 'components/text';
 import {type ColorToken, PALETTE} from 'theme/colors';
 import {CONTROL_RADIUS} from 'theme/layout';
@@ -30,16 +31,12 @@ export function SegmentedControl<Value extends string>({
   function renderOption(option: SegmentOption<Value>): ReactNode {
     const isSelected = option.value === value;
 
-    function handlePress(): void {
-      onChange(option.value);
-    }
-
     return (
-      <TouchTarget
+      <RadioOption
         key={option.value}
-        role="radio"
-        aria-checked={isSelected}
-        onPress={handlePress}
+        value={option.value}
+        isSelected={isSelected}
+        onSelect={onChange}
         style={{
           flex: 1,
           paddingHorizontal: 6,
@@ -49,7 +46,7 @@ export function SegmentedControl<Value extends string>({
         <BodyText weight="bold" align="center" color={isSelected ? 'text' : 'text.muted'} isCompact>
           {option.label}
         </BodyText>
-      </TouchTarget>
+      </RadioOption>
     );
   }
 

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {Column, Row, TouchTarget} from 'components/core';
+import {Column, Row} from 'components/core';
+import {RadioOption} from 'components/form/RadioOption';
 import {CaptionText, SecondaryText} from 'components/text';
 import {MIN_TOUCH_SIZE} from 'theme/layout';
 
@@ -24,17 +25,13 @@ export function OptionGrid({label, options, columnCount, value, onChange}: Optio
   function renderOption(option: GridOption): ReactNode {
     const isSelected = option.value === value;
 
-    function handlePress(): void {
-      onChange(option.value);
-    }
-
     return (
-      <TouchTarget
+      <RadioOption
         key={option.value}
-        role="radio"
-        aria-checked={isSelected}
+        value={option.value}
+        isSelected={isSelected}
         disabled={option.isDisabled}
-        onPress={handlePress}
+        onSelect={onChange}
         style={{flexBasis: `${Math.floor(100 / columnCount) - 1}%`, flexGrow: 1, padding: OPTION_MARGIN}}>
         <Column
           background={isSelected ? 'accent' : 'surface.raised'}
@@ -45,7 +42,7 @@ export function OptionGrid({label, options, columnCount, value, onChange}: Optio
             {option.label}
           </SecondaryText>
         </Column>
-      </TouchTarget>
+      </RadioOption>
     );
   }
 

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {FeedNotice} from 'components/content/FeedNotice';
 import {ListSection} from 'components/content/ListSection';
 import {MessageView} from 'components/content/MessageView';
-import {Notice} from 'components/content/Notice';
+import {RetryNotice} from 'components/content/RetryNotice';
 import {Skeleton} from 'components/content/Skeleton';
 import {Column} from 'components/core';
 import {StormRow} from 'components/history/StormRow';
@@ -43,10 +43,10 @@ function ReportsNotice({status}: ReportsNoticeProps): ReactNode {
     return <FeedNotice status={status} />;
   }
   return (
-    <Notice
-      icon={status.isOffline ? 'cloud-offline-outline' : 'warning-outline'}
+    <RetryNotice
+      isOffline={status.isOffline}
       message={`${status.isOffline ? 'Offline' : 'NASA is not answering'}. Storm reports are missing.`}
-      action={{label: 'Retry', onPress: status.refreshFeeds}}
+      onRetry={status.refreshFeeds}
     />
   );
 }

@@ -1,9 +1,10 @@
 import {type ReactNode, useMemo} from 'react';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
+import {createStepActionProps} from 'components/core';
 import {buildCalendarPaths, CALENDAR_ROW_HEIGHT} from 'components/history/calendarPaths';
 import {formatCount} from 'content/format';
 import {formatMonth} from 'content/history';
@@ -15,7 +16,6 @@ import {clampValue} from 'utils/math';
 /** The selection frame extends this far beyond its row. */
 const FRAME_OUTSET = {x: 6, y: 1};
 const LABEL_BASELINE = 12.5;
-const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface YearCalendarProps {
   months: DailyKp[];
@@ -38,8 +38,8 @@ export function YearCalendar({months, selectedMonth, width, onSelectMonth}: Year
     selectRow(Math.floor((y - FRAME_OUTSET.y) / CALENDAR_ROW_HEIGHT));
   }
 
-  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
-    selectRow(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  function handleStep(step: number): void {
+    selectRow(selectedIndex + step);
   }
 
   const tap = useTapGesture({runOnJS: true, maxDistance: 10, onActivate: handleTap, testID: 'year-calendar-tap'});
@@ -51,8 +51,7 @@ export function YearCalendar({months, selectedMonth, width, onSelectMonth}: Year
         accessibilityRole="adjustable"
         aria-label={`Calendar of ${year}`}
         aria-valuetext={`${formatMonth(selectedMonth, 'MMMM')}, ${stormDays}`}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...createStepActionProps(handleStep)}
         style={{marginHorizontal: -FRAME_OUTSET.x}}>
         <Svg
           width={width + 2 * FRAME_OUTSET.x}

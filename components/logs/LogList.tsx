@@ -4,6 +4,7 @@ import {CardList} from 'components/content/CardList';
 import {MessageView, type MessageViewProps} from 'components/content/MessageView';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Skeleton} from 'components/content/Skeleton';
+import {StorageErrorView} from 'components/content/StorageErrorView';
 import {describeLogDate} from 'content/logs';
 import {useNow} from 'hooks/useNow';
 import {useServices} from 'hooks/useServices';
@@ -54,15 +55,7 @@ export function LogList<Entry extends {id: string}>({
     <ScrollContent>
       {status === 'loading' && <Skeleton height={280} />}
       {status === 'ready' && <MessageView {...emptyState} />}
-      {status === 'error' && (
-        <MessageView
-          icon="file-tray-outline"
-          color="warning"
-          title="Could not open this log"
-          message="Nothing was deleted. Check that your phone has free space."
-          action={{label: 'Try again', onPress: loadValue}}
-        />
-      )}
+      {status === 'error' && <StorageErrorView title="Could not open this log" onRetry={loadValue} />}
     </ScrollContent>
   );
 }

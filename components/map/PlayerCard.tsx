@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useMemo} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
-import {Badge} from 'components/content/Badge';
 import {Card} from 'components/content/Card';
 import {TextButton} from 'components/content/TextButton';
+import {VerdictBadge} from 'components/content/VerdictBadge';
 import {Column, Icon, Row, TouchTarget} from 'components/core';
 import {MapLegend} from 'components/map/MapLegend';
 import {Scrubber} from 'components/map/Scrubber';
@@ -15,7 +15,7 @@ import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 import type {OvalPlayer} from 'hooks/useOvalPlayer';
 import type {RootNavigation} from 'routes';
-import {PALETTE, VERDICT_COLORS} from 'theme/colors';
+import {PALETTE} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/layout';
 
 interface PlayerCardProps {
@@ -66,7 +66,6 @@ export function PlayerCard({player, frame, isStale, onLayout}: PlayerCardProps):
   const {location, conditions} = useConditions();
   const formatter = useFormatter(location.timeZone);
   const text = useMemo(() => describeFrame(frame, conditions.time, formatter), [frame, conditions.time, formatter]);
-  const {verdict} = frame.visibility;
 
   function handleUnlock(): void {
     navigation.navigate('paywall');
@@ -85,7 +84,7 @@ export function PlayerCard({player, frame, isStale, onLayout}: PlayerCardProps):
           </HeadingText>
           {text.detail !== '' && <SecondaryText isCompact>{text.detail}</SecondaryText>}
         </Row>
-        <Badge label={text.verdict} color={verdict === null || isStale ? 'text.stale' : VERDICT_COLORS[verdict]} />
+        <VerdictBadge verdict={frame.visibility.verdict} label={text.verdict} isStale={isStale} />
       </Row>
       <SecondaryText isCompact>{text.source}</SecondaryText>
       <Row align="flex-start" gap={4} style={{marginTop: 10}}>

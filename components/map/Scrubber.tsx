@@ -1,9 +1,9 @@
 import {type ReactNode, useState} from 'react';
-import {type AccessibilityActionEvent, type LayoutChangeEvent, StyleSheet, View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
-import {Column, Icon, Row, TouchTarget} from 'components/core';
+import {Column, createStepActionProps, Icon, Row, TouchTarget} from 'components/core';
 import {useScrubGesture} from 'components/map/useScrubGesture';
 import {CaptionText} from 'components/text';
 import {FREE_TRACK_FRACTION, LAST_FRAME_INDEX} from 'domain/map/timeline';
@@ -20,7 +20,6 @@ const TRACK_HEIGHT = 6;
 const TRACK_CENTER_Y = 15;
 const SEGMENT_GAP = 4;
 const FORECAST_TRACK_COLOR = applyAlpha('accent', 0.4);
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const styles = StyleSheet.create({
   slider: {minHeight: MIN_TOUCH_SIZE, gap: 10, paddingTop: TRACK_CENTER_Y - TRACK_HEIGHT / 2},
@@ -55,8 +54,7 @@ export function Scrubber({player, valueText, onUnlock}: ScrubberProps): ReactNod
     setTrackWidth(event.nativeEvent.layout.width - 2 * THUMB_RADIUS);
   }
 
-  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
-    const step = event.nativeEvent.actionName === 'increment' ? 1 : -1;
+  function handleStep(step: number): void {
     player.seekFrame(clampValue(player.frameIndex + step, 0, LAST_FRAME_INDEX));
   }
 
@@ -68,8 +66,7 @@ export function Scrubber({player, valueText, onUnlock}: ScrubberProps): ReactNod
           role="slider"
           aria-label="Time"
           aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
+          {...createStepActionProps(handleStep)}
           style={styles.slider}>
           <Row gap={SEGMENT_GAP} paddingHorizontal={THUMB_RADIUS}>
             <Column background="accent" style={[styles.segment, {width: freeWidth}]} />

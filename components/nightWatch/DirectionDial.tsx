@@ -1,31 +1,19 @@
-import {range} from 'd3-array';
 import {scaleSqrt} from 'd3-scale';
-import {arc, pointRadial} from 'd3-shape';
+import {pointRadial} from 'd3-shape';
 import type {ReactNode} from 'react';
 import Svg, {Circle, G, Path, Text} from 'react-native-svg';
 
+import {createSectorPaths} from 'components/compass/sectorPaths';
 import {Column} from 'components/core';
 import {formatCompassPoint} from 'content/direction';
-import {SECTOR_COUNT} from 'domain/ovalView';
 import type {OvalView} from 'domain/visibility';
 import {NIGHT_WATCH_COLORS} from 'theme/nightWatch';
 import {FONT_FAMILIES} from 'theme/typography';
 
-const SECTOR_ANGLE = (2 * Math.PI) / SECTOR_COUNT;
 const CARDINAL_RADIUS = 70;
 const POINTER_PATH = 'M0 -58L8 -42L0 -45L-8 -42Z';
 
-const buildArcPath = arc().cornerRadius(3);
-const SECTOR_PATHS = range(SECTOR_COUNT).map(
-  index =>
-    buildArcPath({
-      innerRadius: 86,
-      outerRadius: 99,
-      startAngle: (index - 0.5) * SECTOR_ANGLE,
-      endAngle: (index + 0.5) * SECTOR_ANGLE,
-      padAngle: 0.03,
-    }) ?? '',
-);
+const SECTOR_PATHS = createSectorPaths({innerRadius: 86, outerRadius: 99, cornerRadius: 3, padAngle: 0.03});
 const CARDINAL_LABELS = ['N', 'E', 'S', 'W'].map((label, index) => {
   const [x, y] = pointRadial((index * Math.PI) / 2, CARDINAL_RADIUS);
   return {label, x, y: y + 4};

@@ -53,7 +53,7 @@ export function VerdictSummary({status}: VerdictSummaryProps): ReactNode {
       : '';
   }
 
-  if (verdict === null && (status.state === 'loading' || (status.isFetching && status.failedLabels.length === 0))) {
+  if (verdict === null && (status.state === 'loading' || status.isFetchingWithoutFailure)) {
     return (
       <Column gap={GAP} paddingVertical={8}>
         <Skeleton height={44} width={170} color="surface.raised" />

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 
 import {Card} from 'components/content/Card';
-import {Icon, Row, TouchTarget} from 'components/core';
+import {Row} from 'components/core';
+import {RadioIndicator} from 'components/form/RadioIndicator';
+import {RadioOption} from 'components/form/RadioOption';
 import {CaptionText, SecondaryText, TitleText} from 'components/text';
 import {describeOffering, formatPrice, PERIOD_TEXT} from 'content/paywall';
 import type {Offering} from 'services/billing';
@@ -16,16 +18,12 @@ interface OfferingCardProps {
 }
 
 export function OfferingCard({offering, savingLabel, isSelected, isDisabled, onSelect}: OfferingCardProps): ReactNode {
-  function handlePress(): void {
-    onSelect(offering);
-  }
-
   return (
-    <TouchTarget
-      role="radio"
-      aria-checked={isSelected}
+    <RadioOption
+      value={offering}
+      isSelected={isSelected}
       disabled={isDisabled}
-      onPress={handlePress}
+      onSelect={onSelect}
       style={{flexGrow: 1}}>
       <Card
         gap={0}
@@ -33,11 +31,7 @@ export function OfferingCard({offering, savingLabel, isSelected, isDisabled, onS
         style={{flexGrow: 1, borderWidth: 2, borderColor: isSelected ? PALETTE.accent : PALETTE.surface}}>
         <Row justify="space-between">
           <CaptionText weight="bold">{PERIOD_TEXT[offering.period].name}</CaptionText>
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={16}
-            color={isSelected ? 'accent' : 'text.stale'}
-          />
+          <RadioIndicator isSelected={isSelected} size={16} />
         </Row>
         <TitleText numberOfLines={1} adjustsFontSizeToFit>
           {formatPrice(offering.price, offering.currencyCode)}
@@ -56,6 +50,6 @@ export function OfferingCard({offering, savingLabel, isSelected, isDisabled, onS
           </CaptionText>
         </Row>
       )}
-    </TouchTarget>
+    </RadioOption>
   );
 }

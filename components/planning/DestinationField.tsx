@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ListRow} from 'components/content/ListRow';
 import {ListSection} from 'components/content/ListSection';
 import {RoundButton} from 'components/content/RoundButton';
 import {ScrollContent} from 'components/content/ScrollContent';
-import {Row} from 'components/core';
+import {FullScreenModal, Row} from 'components/core';
 import {LocationPicker} from 'components/location/LocationPicker';
 import {FieldButton} from 'components/planning/FieldButton';
 import {HeadingText} from 'components/text';
@@ -71,12 +71,7 @@ export function DestinationField({value, onChange, onLockedPress}: DestinationFi
         onPress={onLockedPress ?? openPicker}
       />
       {isPickerOpen && (
-        <Modal
-          transparent
-          animationType="fade"
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={closePicker}>
+        <FullScreenModal onClose={closePicker}>
           <KeyboardAvoidingView
             behavior="padding"
             style={{flex: 1, paddingTop: insets.top, backgroundColor: PALETTE.background}}>
@@ -88,7 +83,7 @@ export function DestinationField({value, onChange, onLockedPress}: DestinationFi
               <LocationPicker onSelect={handleSelect} suggestions={<SavedDestinations onSelect={handleSelect} />} />
             </ScrollContent>
           </KeyboardAvoidingView>
-        </Modal>
+        </FullScreenModal>
       )}
     </>
   );

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import Svg from 'react-native-svg';
 
 import {Card} from 'components/content/Card';
 import {RoundButton} from 'components/content/RoundButton';
-import {Column, Row, TouchTarget} from 'components/core';
-import {MoonDisc} from 'components/sky/MoonDisc';
+import {Column, Row} from 'components/core';
+import {RadioOption} from 'components/form/RadioOption';
+import {MoonIcon} from 'components/sky/MoonIcon';
 import {BodyText, CaptionText} from 'components/text';
 import {composeNightLabel, composeStayTitle, formatDarkHours} from 'content/planning';
 import type {NamedLocation} from 'domain/location';
@@ -37,20 +37,20 @@ export function StayCard({location, nights, schedule, onChange}: StayCardProps):
     onChange(changeNightCount(schedule, nightCount + 1));
   }
 
+  function handleSelectNight(nightIndex: number): void {
+    onChange({...schedule, nightIndex});
+  }
+
   function renderNight(night: StayNight, nightIndex: number): ReactNode {
     const isSelected = nightIndex === schedule.nightIndex;
 
-    function handlePress(): void {
-      onChange({...schedule, nightIndex});
-    }
-
     return (
-      <TouchTarget
+      <RadioOption
         key={night.date}
-        role="radio"
-        aria-checked={isSelected}
+        value={nightIndex}
+        isSelected={isSelected}
         aria-label={composeNightLabel(night)}
-        onPress={handlePress}
+        onSelect={handleSelectNight}
         style={{width: nightWidth}}>
         <Column
           background={isSelected ? 'surface.raised' : 'surface'}
@@ -61,15 +61,7 @@ export function StayCard({location, nights, schedule, onChange}: StayCardProps):
           <CaptionText color={isSelected ? 'text' : 'text.muted'} weight={isSelected ? 'bold' : 'regular'} isCompact>
             {formatIsoDate(night.date, 'd MMM')}
           </CaptionText>
-          <Svg width={2 * MOON_RADIUS} height={2 * MOON_RADIUS}>
-            <MoonDisc
-              x={MOON_RADIUS}
-              y={MOON_RADIUS}
-              radius={MOON_RADIUS}
-              moon={night.moon}
-              isSouthern={location.lat < 0}
-            />
-          </Svg>
+          <MoonIcon radius={MOON_RADIUS} moon={night.moon} isSouthern={location.lat < 0} />
           <BodyText
             weight="bold"
             color={night.darkness ? 'text' : 'text.muted'}
@@ -79,7 +71,7 @@ export function StayCard({location, nights, schedule, onChange}: StayCardProps):
             {formatDarkHours(night)}
           </BodyText>
         </Column>
-      </TouchTarget>
+      </RadioOption>
     );
   }
 

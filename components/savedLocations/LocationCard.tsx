@@ -2,7 +2,9 @@ import {type ReactNode, useMemo} from 'react';
 
 import {Card} from 'components/content/Card';
 import {VisibilityBadge} from 'components/content/VisibilityBadge';
-import {Column, Icon, Row, TouchTarget} from 'components/core';
+import {Column, Row} from 'components/core';
+import {RadioIndicator} from 'components/form/RadioIndicator';
+import {RadioOption} from 'components/form/RadioOption';
 import {LocationSummary} from 'components/savedLocations/LocationSummary';
 import {SecondaryText} from 'components/text';
 import {formatPercent} from 'content/format';
@@ -55,19 +57,11 @@ export function LocationCard({location, isSelected, isOffline, onSelect}: Locati
   const hasLargeText = useHasLargeText();
   const badge = <VisibilityBadge visibility={visibility} isStale={isOffline} />;
 
-  function handlePress(): void {
-    onSelect(location);
-  }
-
   return (
-    <TouchTarget role="radio" aria-checked={isSelected} onPress={handlePress}>
+    <RadioOption value={location} isSelected={isSelected} onSelect={onSelect}>
       <Card padding={14} style={{borderWidth: 1, borderColor: isSelected ? PALETTE.accent : PALETTE.surface}}>
         <Row gap={GAP} align="flex-start">
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={22}
-            color={isSelected ? 'accent' : 'text.stale'}
-          />
+          <RadioIndicator isSelected={isSelected} size={22} />
           <Column flex={1} gap={8}>
             <Row gap={8} align="flex-start">
               <LocationSummary location={location} />
@@ -81,6 +75,6 @@ export function LocationCard({location, isSelected, isOffline, onSelect}: Locati
           </Column>
         </Row>
       </Card>
-    </TouchTarget>
+    </RadioOption>
   );
 }

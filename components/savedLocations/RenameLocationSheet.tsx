@@ -8,6 +8,7 @@ import {FormSheet} from 'components/form/FormSheet';
 import {InputField} from 'components/form/InputField';
 import {MAX_LOCATION_NAME_LENGTH, type SavedLocation} from 'domain/location';
 import {useLocations} from 'hooks/useLocations';
+import {countCodePoints} from 'utils/text';
 
 const nameFormSchema = z.object({
   name: z
@@ -15,9 +16,8 @@ const nameFormSchema = z.object({
     .normalize()
     .overwrite(name => name.replace(/\s+/g, ' ').trim())
     .min(1, 'Enter a name.')
-    // Counts code points, so that an emoji is one character.
     .refine(
-      name => [...name].length <= MAX_LOCATION_NAME_LENGTH,
+      name => countCodePoints(name) <= MAX_LOCATION_NAME_LENGTH,
       `A name can have up to ${MAX_LOCATION_NAME_LENGTH} characters.`,
     ),
 });

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 
 import {CreditRow} from 'components/about/CreditRow';
 import {PrivacyTerms} from 'components/about/PrivacyTerms';
+import {LinkRow} from 'components/content/LinkRow';
 import {ListSection} from 'components/content/ListSection';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Column} from 'components/core';
-import {LinkRow} from 'components/settings/LinkRow';
 import {Sky} from 'components/sky/Sky';
 import {SecondaryText, TitleText} from 'components/text';
 import {DATA_CREDITS, DATA_LICENSE} from 'content/about';

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 
+import {CloudCredit} from 'components/content/CloudCredit';
 import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Screen} from 'components/content/Screen';
 import {AlertEventRow} from 'components/logs/AlertEventRow';
 import {LogList} from 'components/logs/LogList';
-import {CloudCredit} from 'components/settings/CloudCredit';
 import {ALERT_LOG_EXPLANATION, describeAlertReadings} from 'content/logs';
 import type {AlertEvent} from 'domain/alerts/event';
 import {useFormatter} from 'hooks/useFormatter';

@@ -1,7 +1,7 @@
 import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {type ReactNode, useEffect} from 'react';
 
-import {MessageView} from 'components/content/MessageView';
+import {StorageErrorView} from 'components/content/StorageErrorView';
 import {OnboardingNavigator} from 'components/screens/OnboardingNavigator';
 import {RootNavigator} from 'components/screens/RootNavigator';
 import {useAppFonts} from 'hooks/useAppFonts';
@@ -37,15 +37,7 @@ export function AppContent(): ReactNode {
     return null;
   }
   if (stores.some(store => store.status === 'error')) {
-    return (
-      <MessageView
-        icon="file-tray-outline"
-        color="warning"
-        title="Could not open your settings"
-        message="Nothing was deleted. Check that your phone has free space."
-        action={{label: 'Try again', onPress: handleRetry}}
-      />
-    );
+    return <StorageErrorView title="Could not open your settings" onRetry={handleRetry} />;
   }
   if (!preferences.value.hasCompletedOnboarding || selectedLocation === null) {
     return <OnboardingNavigator />;

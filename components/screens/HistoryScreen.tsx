@@ -3,6 +3,7 @@ import type {ScrollView} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {Notice} from 'components/content/Notice';
+import {RetryNotice} from 'components/content/RetryNotice';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {MonthCard} from 'components/history/MonthCard';
@@ -62,10 +63,10 @@ export function HistoryScreen(): ReactNode {
       <ScrollContent ref={scrollRef} onRefresh={handleRefresh} testID="history-screen">
         {archive.isSample && <Notice icon="flask-outline" message={SAMPLE_ARCHIVE_NOTICE} />}
         {isOutdated && (
-          <Notice
-            icon={archiveStatus.isOffline ? 'cloud-offline-outline' : 'warning-outline'}
+          <RetryNotice
+            isOffline={archiveStatus.isOffline}
             message={describeArchiveEnd(archive, archiveStatus.isOffline)}
-            action={{label: 'Retry', onPress: handleRefresh}}
+            onRetry={handleRefresh}
           />
         )}
         <YearCard

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActionButton} from 'components/content/ActionButton';
+import {CloudCredit} from 'components/content/CloudCredit';
 import {FeedNotice} from 'components/content/FeedNotice';
 import {ListSection} from 'components/content/ListSection';
 import {Screen} from 'components/content/Screen';
@@ -11,7 +12,6 @@ import {Column, Row} from 'components/core';
 import {EditableLocationRow} from 'components/savedLocations/EditableLocationRow';
 import {LocateButton} from 'components/savedLocations/LocateButton';
 import {LocationCard} from 'components/savedLocations/LocationCard';
-import {CloudCredit} from 'components/settings/CloudCredit';
 import {CaptionText, SecondaryText} from 'components/text';
 import {MAX_SAVED_LOCATION_COUNT, type SavedLocation} from 'domain/location';
 import {canDeleteLocation, countFixedLocations} from 'domain/savedLocations';

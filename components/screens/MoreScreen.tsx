@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 
 import {Badge} from 'components/content/Badge';
+import {LinkRow} from 'components/content/LinkRow';
 import {ListSection} from 'components/content/ListSection';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
-import {LinkRow} from 'components/settings/LinkRow';
 import {useConditions} from 'hooks/useConditions';
 import {useIsPro} from 'hooks/useIsPro';
 

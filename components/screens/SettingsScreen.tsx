@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Platform} from 'react-native';
 
+import {LinkRow} from 'components/content/LinkRow';
 import {ListSection} from 'components/content/ListSection';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
@@ -9,7 +10,6 @@ import {SwitchField} from 'components/form/SwitchField';
 import {AlertStatusCard} from 'components/settings/AlertStatusCard';
 import {ChoiceField} from 'components/settings/ChoiceField';
 import {FineTuneSection} from 'components/settings/FineTuneSection';
-import {LinkRow} from 'components/settings/LinkRow';
 import {RecentAlertsSection} from 'components/settings/RecentAlertsSection';
 import {describeBackgroundLimits} from 'content/alertStatus';
 import type {DisplaySettings} from 'content/format';

@@ -4,6 +4,7 @@ import {MessageView} from 'components/content/MessageView';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Skeleton} from 'components/content/Skeleton';
+import {StorageErrorView} from 'components/content/StorageErrorView';
 import {ShotGrid} from 'components/shots/ShotGrid';
 import {useShotRecovery} from 'hooks/useShots';
 import {useStore} from 'hooks/useStore';
@@ -30,13 +31,7 @@ export function ShotsScreen({navigation}: RootScreenProps<'shots'>): ReactNode {
       <ScrollContent>
         {status === 'loading' && <Skeleton height={160} />}
         {status === 'error' && (
-          <MessageView
-            icon="images-outline"
-            color="warning"
-            title="Could not open your shots"
-            message="Nothing was deleted. Check that your phone has free space."
-            action={{label: 'Try again', onPress: loadValue}}
-          />
+          <StorageErrorView icon="images-outline" title="Could not open your shots" onRetry={loadValue} />
         )}
         {status === 'ready' && (
           <MessageView

@@ -27,7 +27,7 @@ export function WidgetsScreen(): ReactNode {
   const isPro = useIsPro();
   const status = useFeedStatus(Object.values(useConditionsQueries()));
   const [size, setSize] = useState<WidgetSize>('medium');
-  const gallery = <WidgetGallery size={size} isLoading={status.isFetching && status.failedLabels.length === 0} />;
+  const gallery = <WidgetGallery size={size} isLoading={status.isFetchingWithoutFailure} />;
   return (
     <Screen title="Widgets">
       <ScrollContent onRefresh={status.refreshFeeds}>

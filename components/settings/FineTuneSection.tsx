@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 
 import {Badge} from 'components/content/Badge';
+import {LinkRow} from 'components/content/LinkRow';
 import {ListSection} from 'components/content/ListSection';
 import {SwitchField} from 'components/form/SwitchField';
-import {LinkRow} from 'components/settings/LinkRow';
 import {QuietHoursFields} from 'components/settings/QuietHoursFields';
 import {ThresholdFields} from 'components/settings/ThresholdFields';
 import {describeAutomaticThreshold, QUIET_HOURS_TEXT, STORM_MODE_TEXT} from 'content/settings';

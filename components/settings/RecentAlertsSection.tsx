@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 
+import {CloudCredit} from 'components/content/CloudCredit';
+import {LinkRow} from 'components/content/LinkRow';
 import {ListSection} from 'components/content/ListSection';
 import {Column} from 'components/core';
 import {AlertEventRow} from 'components/logs/AlertEventRow';
-import {CloudCredit} from 'components/settings/CloudCredit';
-import {LinkRow} from 'components/settings/LinkRow';
 import {capitalizeText} from 'content/format';
 import {describeAlertReadings} from 'content/logs';
 import {useFormatter} from 'hooks/useFormatter';

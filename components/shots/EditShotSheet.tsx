@@ -4,19 +4,17 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 import {ActionButton} from 'components/content/ActionButton';
-import {Sheet} from 'components/content/Sheet';
+import {FormSheet} from 'components/form/FormSheet';
 import {InputField} from 'components/form/InputField';
-import {BodyText} from 'components/text';
 import {MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, type Shot} from 'domain/shot';
-import {useDisclosure} from 'hooks/useDisclosure';
 import {useShotActions} from 'hooks/useShots';
+import {countCodePoints} from 'utils/text';
 
-/** Counts code points, so an emoji outside the BMP is one character. */
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(text => [...text].length <= maxLength, `Use ${maxLength} characters or fewer.`);
+    .refine(text => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
 const shotTextSchema = z.object({title: createTextSchema(MAX_TITLE_LENGTH), note: createTextSchema(MAX_NOTE_LENGTH)});
@@ -28,7 +26,6 @@ interface EditShotSheetProps {
 
 export function EditShotSheet({shot, onClose}: EditShotSheetProps): ReactNode {
   const {saveText} = useShotActions(shot);
-  const [isConfirming, openConfirmation, closeConfirmation] = useDisclosure();
   const {control, handleSubmit, setFocus, formState} = useForm({
     resolver: zodResolver(shotTextSchema),
     defaultValues: {title: shot.title, note: shot.note},
@@ -48,18 +45,8 @@ export function EditShotSheet({shot, onClose}: EditShotSheetProps): ReactNode {
     })();
   }
 
-  // Both branches render the same Sheet element: iOS cannot present a modal while it dismisses another.
-  if (isConfirming) {
-    return (
-      <Sheet title="Discard your changes?" onClose={closeConfirmation}>
-        <BodyText color="text.muted">What you typed is not saved yet.</BodyText>
-        <ActionButton variant="destructive" label="Discard" onPress={onClose} />
-        <ActionButton variant="plain" label="Keep editing" onPress={closeConfirmation} />
-      </Sheet>
-    );
-  }
   return (
-    <Sheet title="Name and notes" onClose={isDirty ? openConfirmation : onClose}>
+    <FormSheet title="Name and notes" isDirty={isDirty} onClose={onClose}>
       <InputField
         control={control}
         name="title"
@@ -78,6 +65,6 @@ export function EditShotSheet({shot, onClose}: EditShotSheetProps): ReactNode {
         style={{minHeight: 110, maxHeight: 180, textAlignVertical: 'top'}}
       />
       <ActionButton label="Save" isBusy={isSubmitting} onPress={handleSave} />
-    </Sheet>
+    </FormSheet>
   );
 }

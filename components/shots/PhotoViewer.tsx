@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import type {ReactNode} from 'react';
-import {Modal, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -13,7 +13,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-nati
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RoundButton} from 'components/content/RoundButton';
-import {Row} from 'components/core';
+import {FullScreenModal, Row} from 'components/core';
 import {computeZoomBounds, FITTED_ZOOM, type Offset, scaleZoom, translateZoom} from 'components/shots/zoom';
 import {CAMERA_COLORS} from 'theme/camera';
 import {PALETTE} from 'theme/colors';
@@ -76,7 +76,7 @@ export function PhotoViewer({uri, label, aspectRatio, onClose}: PhotoViewerProps
   }
 
   return (
-    <Modal transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <FullScreenModal onClose={onClose}>
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={{flex: 1, overflow: 'hidden', backgroundColor: PALETTE.background}}>
         <GestureDetector gesture={gesture}>
@@ -98,6 +98,6 @@ export function PhotoViewer({uri, label, aspectRatio, onClose}: PhotoViewerProps
           <RoundButton icon="close" label="Close" onPress={onClose} />
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 
-import {VerdictBadge} from 'components/content/Badge';
 import {Card} from 'components/content/Card';
 import {RoundButton} from 'components/content/RoundButton';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
+import {VerdictBadge} from 'components/content/VerdictBadge';
 import {Column, Row} from 'components/core';
 import {DeleteShotSheet} from 'components/shots/DeleteShotSheet';
 import {EditShotSheet} from 'components/shots/EditShotSheet';

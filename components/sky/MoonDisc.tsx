@@ -4,7 +4,7 @@ import {Circle, G, Path} from 'react-native-svg';
 import type {Moon} from 'domain/sky';
 import {PALETTE} from 'theme/colors';
 
-interface MoonDiscProps {
+export interface MoonDiscProps {
   x: number;
   y: number;
   radius: number;

@@ -5,7 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionButton} from 'components/content/ActionButton';
 import {Badge} from 'components/content/Badge';
 import {Sheet} from 'components/content/Sheet';
-import {Column, Row, TouchTarget} from 'components/core';
+import {Column, Row} from 'components/core';
+import {RadioOption} from 'components/form/RadioOption';
 import {CaptionText} from 'components/text';
 import {capitalizeText} from 'content/format';
 import {DEV_OPTIONS, type DevOptionName} from 'dev/devOptions';
@@ -38,13 +39,10 @@ export function DevMenu({services, onChange, onReset}: DevMenuProps): ReactNode 
 
   function renderValue(name: DevOptionName, value: string): ReactNode {
     const isSelected = settings[name] === value;
-    function handlePress(): void {
-      onChange({[name]: value});
-    }
     return (
-      <TouchTarget key={value} role="radio" aria-checked={isSelected} onPress={handlePress}>
+      <RadioOption key={value} value={{[name]: value}} isSelected={isSelected} onSelect={onChange}>
         <Badge label={formatIdentifier(value)} color={isSelected ? 'accent' : 'text.muted'} />
-      </TouchTarget>
+      </RadioOption>
     );
   }
 
