@@ -1,7 +1,6 @@
 import {describeBearing, describeElevation} from 'content/direction';
 import {type Formatter, formatThresholdKp} from 'content/format';
-import {CLOUDY_FROM_PERCENT} from 'content/sky';
-import {isOvercast} from 'domain/cloud';
+import {CLOUDY_FROM_PERCENT, isOvercast} from 'domain/cloud';
 import type {Conditions} from 'domain/conditions';
 import {isKpAtLeast} from 'domain/kp';
 import {findNextDarkDate, findTonight} from 'domain/night';
@@ -13,7 +12,7 @@ import {formatIsoDate} from 'utils/timeZone';
 const CIVIL_TWILIGHT_ALTITUDE = -6;
 
 /** Where to look. It also serves a None verdict, at which a custom threshold can alert. */
-export function describeWhereToLook(verdict: Verdict, {bearing, elevation}: OvalView): string {
+export function describeViewingDirection(verdict: Verdict, {bearing, elevation}: OvalView): string {
   const direction = describeBearing(bearing);
   switch (verdict) {
     case 'Overhead':
@@ -33,7 +32,8 @@ function describeDaylight({observer, time}: Conditions, timeZone: string, {forma
     return `${reason}. It is dark enough from ${formatTime(darkness.start)}.`;
   }
   const nextDarkDate = findNextDarkDate(observer, tonight.date, timeZone);
-  return `Daylight all night.${nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd\u00a0MMMM')}.` : ''}`;
+  const returnText = nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd\u00a0MMMM')}.` : '';
+  return `Daylight all night.${returnText}`;
 }
 
 /** The reason for a None verdict in darkness. */
@@ -63,11 +63,11 @@ export function composeAdvice(conditions: Conditions, timeZone: string, formatte
   if (isOvercast(cloudTotal)) {
     return `Cloud is in the way. Watch for gaps to the ${describeBearing(view.bearing)}.`;
   }
-  const whereToLook = describeWhereToLook(verdict, view);
+  const directionText = describeViewingDirection(verdict, view);
   if (cloudTotal !== null && cloudTotal >= CLOUDY_FROM_PERCENT) {
-    return `${whereToLook} Cloud may hide it.`;
+    return `${directionText} Cloud may hide it.`;
   }
   return isMoonBright(computeMoon(conditions.observer, conditions.time))
-    ? `${whereToLook} A bright moon dims it.`
-    : whereToLook;
+    ? `${directionText} A bright moon dims it.`
+    : directionText;
 }

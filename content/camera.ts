@@ -5,7 +5,7 @@ import type {ControlName, ExposureRequest} from 'domain/exposure/request';
 import {createShotSettings} from 'domain/shot';
 import {roundToDigits} from 'utils/math';
 
-const AUTOMATIC = 'Auto';
+const AUTOMATIC_LABEL = 'Auto';
 /** Durations up to this are written as a fraction. */
 const MAX_FRACTION_S = 0.5;
 
@@ -19,21 +19,21 @@ export const CONTROL_LABELS: Record<ControlName, {short: string; full: string}> 
 /** "10 s", "1/8 s" or "Auto" */
 export function formatExposure(durationS: number | null): string {
   if (durationS === null) {
-    return AUTOMATIC;
+    return AUTOMATIC_LABEL;
   }
   return durationS <= MAX_FRACTION_S ? `1/${Math.round(1 / durationS)} s` : `${roundToDigits(durationS, 1)} s`;
 }
 
 export function formatIso(iso: number | null): string {
-  return iso === null ? AUTOMATIC : formatNumber(iso);
+  return iso === null ? AUTOMATIC_LABEL : formatNumber(iso);
 }
 
 export function formatWhiteBalance(whiteBalanceK: number | null): string {
-  return whiteBalanceK === null ? AUTOMATIC : `${whiteBalanceK} K`;
+  return whiteBalanceK === null ? AUTOMATIC_LABEL : `${whiteBalanceK} K`;
 }
 
 export function formatLensPosition(lensPosition: number | null): string {
-  return lensPosition === null ? AUTOMATIC : formatNumber(lensPosition, 2);
+  return lensPosition === null ? AUTOMATIC_LABEL : formatNumber(lensPosition, 2);
 }
 
 /** Returns the value that each control will have in the photo, which can differ from `request`. */

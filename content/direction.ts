@@ -22,6 +22,7 @@ const COMPASS_POINTS = [
 const CARDINAL_NAMES: Record<string, string> = {N: 'north', E: 'east', S: 'south', W: 'west'};
 /** A fist at arm's length covers about 10°. */
 const DEGREES_PER_FIST = 10;
+const MIN_OVERHEAD_ELEVATION = 70;
 const FIST_COUNTS = ['one fist', 'two fists', 'three fists'];
 
 /** "NNE" */
@@ -44,5 +45,5 @@ export function describeElevation(elevation: number): string {
   if (fistCount <= FIST_COUNTS.length) {
     return `about ${FIST_COUNTS[fistCount - 1]} above the horizon`;
   }
-  return elevation < 70 ? 'about halfway up the sky' : 'straight up';
+  return elevation < MIN_OVERHEAD_ELEVATION ? 'about halfway up the sky' : 'straight up';
 }

@@ -62,14 +62,15 @@ export function summarizeForecastChart(nights: NightOutlook[], visibleKp: number
 }
 
 export function describeForecastHour(timeline: ForecastTimeline, time: number, formatter: Formatter): Readout {
-  const {kp = null, isObserved} = timeline.kpIntervals.find(interval => containsTime(interval, time)) ?? {};
+  const kpInterval = timeline.kpIntervals.find(interval => containsTime(interval, time));
+  const kp = kpInterval?.kp ?? null;
   const cloud = findCloudHour(timeline.cloudHours, time);
   const kpText = kp === null ? 'No Kp forecast' : formatKpWithLevel(kp);
   const cloudText = cloud
     ? `Cloud ${formatPercent(cloud.cloudTotal)}, low ${formatPercent(cloud.cloudLow)}`
     : 'No cloud forecast';
   return {
-    label: `${formatter.formatDate(time, 'EEE')} ${formatter.formatTime(time)}${isObserved ? ' · Kp observed' : ''}`,
+    label: `${formatter.formatDate(time, 'EEE')} ${formatter.formatTime(time)}${kpInterval?.isObserved ? ' · Kp observed' : ''}`,
     value: `${kpText} · ${cloudText}`,
   };
 }

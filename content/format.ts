@@ -1,5 +1,5 @@
 import {STALE_AFTER_MS} from 'domain/freshness';
-import {convertToThirds} from 'domain/kp';
+import {roundToNearestThird} from 'domain/kp';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/duration';
 import {roundToDigits} from 'utils/math';
 import {addDaysToDate, formatZonedTime, getUtcOffsetMs, getZonedDate} from 'utils/timeZone';
@@ -7,6 +7,8 @@ import {addDaysToDate, formatZonedTime, getUtcOffsetMs, getZonedDate} from 'util
 export const MISSING_VALUE = '—';
 
 const KM_PER_MILE = 1.609344;
+/** The smallest magnitude that rounds to 10.0. From here, Bz is shown without a decimal. */
+const MIN_INTEGER_BZ_NT = 9.95;
 // The no-break space keeps a time on one line.
 const TIME_PATTERNS = {'24h': {time: 'HH:mm', hour: 'HH'}, '12h': {time: 'h:mm\u00a0aaa', hour: 'haaa'}};
 
@@ -64,12 +66,11 @@ export function formatKp(kp: number | null | undefined): string {
 
 /** Rounds to thirds, as the rules do: a threshold of 4.93 is reached at Kp 5.0. */
 export function formatThresholdKp(kp: number): string {
-  return formatKp(convertToThirds(kp) / 3);
+  return formatKp(roundToNearestThird(kp));
 }
 
-/** Below 10 nT the first decimal decides between north and south. */
 export function formatBz(bz: number | null | undefined): string {
-  return formatSignedNumber(bz, Math.abs(bz ?? 0) < 9.95 ? 1 : 0);
+  return formatSignedNumber(bz, Math.abs(bz ?? 0) < MIN_INTEGER_BZ_NT ? 1 : 0);
 }
 
 export function formatPercent(percent: number | null | undefined): string {

@@ -2,7 +2,7 @@ import {maxIndex} from 'd3-array';
 
 import {formatCount, formatKp, formatThresholdKp} from 'content/format';
 import type {Readout} from 'content/readout';
-import {STORM_LEVEL_NAMES} from 'content/stormLevels';
+import {describeStormLevel} from 'content/stormLevels';
 import {type CalendarMonth, type DailyKp, getMonthDate, type YearSummary} from 'domain/history/calendar';
 import {getDayDate, type KpArchive} from 'domain/history/kpArchive';
 import type {StormEvent, TimelineEntry} from 'domain/history/storms';
@@ -50,9 +50,9 @@ export function describeMonthPeak(month: CalendarMonth, dailyKp: DailyKp): strin
   return `Peak Kp ${formatKp(dailyKp[peakIndex])} on ${formatIsoDate(getMonthDate(month, peakIndex + 1), 'd MMMM')}`;
 }
 
-export function describeStormLevel(peakKp: number | null): string {
-  const gLevel = peakKp === null ? 0 : computeGLevel(peakKp);
-  return gLevel === 0 ? 'Storm' : `${STORM_LEVEL_NAMES[gLevel]} storm`;
+/** DONKI can list a storm without a Kp, or with a Kp below G1. */
+export function composeStormTitle(peakKp: number | null): string {
+  return peakKp !== null && computeGLevel(peakKp) > 0 ? describeStormLevel(peakKp) : 'Storm';
 }
 
 export function composeDayReadout(date: IsoDate, maxKp: number | null): Readout {

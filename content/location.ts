@@ -1,14 +1,8 @@
-import {formatNumber, type Formatter} from 'content/format';
+import type {Formatter} from 'content/format';
 import {AXES, type Axis, type CoordinateProblem} from 'domain/coordinateText';
 import type {NamedLocation} from 'domain/location';
-import type {Coordinates} from 'domain/sphere';
 
 export const AXIS_TEXT = {lat: {label: 'Latitude', example: '64.15 N'}, lon: {label: 'Longitude', example: '21.94 W'}};
-
-/** "64.15° N, 21.94° W" */
-export function formatCoordinates({lat, lon}: Coordinates): string {
-  return `${formatNumber(Math.abs(lat), 2)}° ${lat < 0 ? 'S' : 'N'}, ${formatNumber(Math.abs(lon), 2)}° ${lon < 0 ? 'W' : 'E'}`;
-}
 
 /** "Troms, Norway", or "120 km from Inuvik". */
 export function describeArea({region, distantTown}: NamedLocation, {formatDistance}: Formatter): string {

@@ -1,6 +1,6 @@
 import type {Explanation} from 'content/explanations';
 import {formatDuration, formatKp, type Formatter} from 'content/format';
-import type {Frame} from 'domain/map/frames';
+import type {OvalFrame} from 'domain/map/frames';
 import type {Visibility} from 'domain/visibility';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 
@@ -26,7 +26,7 @@ function describeGridAge(ageMs: number): string {
   return ageMs < MINUTE_MS ? '' : `, ${formatDuration(ageMs)} ago`;
 }
 
-function describeSource({source, time}: Frame): string {
+function describeSource({source, time}: OvalFrame): string {
   switch (source?.kind) {
     case undefined:
       return 'No aurora data for this time';
@@ -47,7 +47,7 @@ function describeVerdict({verdict, isDark}: Visibility): string {
   return isDark ? (verdict ?? 'Unknown') : 'None · daylight';
 }
 
-export function describeFrame(frame: Frame, currentTime: number, formatter: Formatter): FrameText {
+export function describeFrame(frame: OvalFrame, currentTime: number, formatter: Formatter): FrameText {
   const {time, isLive, source, visibility} = frame;
   const zone = formatter.formatForeignZone() ?? '';
   const timeOfDay = formatter.formatTime(time);

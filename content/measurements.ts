@@ -12,9 +12,9 @@ import {
   type Formatter,
   formatThresholdKp,
 } from 'content/format';
-import {CLOUDY_FROM_PERCENT, describeCloud} from 'content/sky';
+import {describeCloud} from 'content/sky';
 import {computeEstimatedKp, computeLocalK} from 'domain/activity';
-import {findCloudHour} from 'domain/cloud';
+import {CLOUDY_FROM_PERCENT, findCloudHour} from 'domain/cloud';
 import type {Conditions} from 'domain/conditions';
 import type {Reading} from 'domain/freshness';
 import {isKpAtLeast, KP_INTERVAL_MS} from 'domain/kp';
@@ -23,13 +23,15 @@ import {countMinutesBelow} from 'domain/solarWind';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/duration';
 
 const MINUTE_TREND = {durationMs: HOUR_MS, maxStepMs: 6 * MINUTE_MS};
+const KP_TREND = {durationMs: 2 * DAY_MS, maxStepMs: KP_INTERVAL_MS};
 const LOCAL_K_STEP_MS = 5 * MINUTE_MS;
+const LOCAL_K_CHANGE_SAMPLE_COUNT = 5;
 const LOCAL_K_MIN_CHANGE = 0.2;
 const CLOUD_TREND_MS = 12 * HOUR_MS;
 
 interface Interpretation {
   note: string;
-  /** True when the value speaks for going outside. */
+  /** True when the value increases the chance of visible aurora. */
   isFavorable: boolean;
 }
 
@@ -78,7 +80,7 @@ export function describeKp({kp, observer: {visibleKp}, series}: Conditions): Mea
     unit: '3 h',
     note: visibleKp === null ? 'Not visible this far out' : `Visible here from ${formatThresholdKp(visibleKp)}`,
     isFavorable: kp !== null && visibleKp !== null && isKpAtLeast(kp.value, visibleKp),
-    trend: createTrend(samples, {durationMs: 2 * DAY_MS, maxStepMs: KP_INTERVAL_MS}),
+    trend: createTrend(samples, KP_TREND),
   };
 }
 
@@ -93,7 +95,7 @@ function computeLocalKSamples({localK, kp, observer, series}: Conditions): Value
 
 /** Compares the newest sample with the one 20 minutes before it. */
 function interpretLocalK(samples: ValueSample[]): Interpretation {
-  const recentValues = samples.slice(-5).map(sample => sample.value);
+  const recentValues = samples.slice(-LOCAL_K_CHANGE_SAMPLE_COUNT).map(sample => sample.value);
   if (recentValues.length === 0) {
     return NO_DATA;
   }
@@ -166,7 +168,7 @@ export function describeCloudCover({cloud, cloudForecast, time}: Conditions): Me
   const hours = cloudForecast?.value ?? [];
   const nextHour = findCloudHour(hours, time + HOUR_MS);
   const nextHourNote = nextHour ? `, next hour ${formatPercent(nextHour.cloudTotal)}` : '';
-  const comingHours = sliceWindow(hours, time + CLOUD_TREND_MS, CLOUD_TREND_MS + HOUR_MS);
+  const forecastHours = sliceWindow(hours, time + CLOUD_TREND_MS, CLOUD_TREND_MS + HOUR_MS);
   return {
     label: 'Cloud',
     explanation: NOW_EXPLANATIONS.cloud,
@@ -175,6 +177,6 @@ export function describeCloudCover({cloud, cloudForecast, time}: Conditions): Me
     unit: '%',
     note: cloud ? capitalizeText(describeCloud(cloud.value.cloudTotal)) + nextHourNote : NO_DATA.note,
     isFavorable: cloud !== null && cloud.value.cloudTotal < CLOUDY_FROM_PERCENT,
-    trend: {samples: extractValues(comingHours, hour => hour.cloudTotal), maxStepMs: HOUR_MS},
+    trend: {samples: extractValues(forecastHours, hour => hour.cloudTotal), maxStepMs: HOUR_MS},
   };
 }

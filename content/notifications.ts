@@ -1,4 +1,4 @@
-import {describeWhereToLook} from 'content/advice';
+import {describeViewingDirection} from 'content/advice';
 import {describeBearing} from 'content/direction';
 import {formatKp, formatPercent, type Formatter} from 'content/format';
 import {describeInterval} from 'content/outlook';
@@ -29,11 +29,11 @@ function describeKpAndCloud({kp, cloud}: AlertEvent): string {
 }
 
 export function composeNightAlert(event: AlertEvent, {verdict, view}: Visibility): AlertNotification {
-  const whereToLook = verdict && view ? `${describeWhereToLook(verdict, view)} ` : '';
+  const directionText = verdict && view ? `${describeViewingDirection(verdict, view)} ` : '';
   return {
     id: event.id,
     title: `${ALERT_LEVEL_NAMES[event.level]}: ${event.locationName}`,
-    body: whereToLook + describeKpAndCloud(event),
+    body: directionText + describeKpAndCloud(event),
     url: DEEP_LINKS.compass,
     isTimeSensitive: true,
   };

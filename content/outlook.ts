@@ -8,11 +8,11 @@ import {getVerdictRank} from 'domain/verdict';
 import {MINUTE_MS} from 'utils/duration';
 import {formatIsoDate} from 'utils/timeZone';
 
-const BRIEF_BELOW_MS = 30 * MINUTE_MS;
+const MIN_RANGE_DURATION_MS = 30 * MINUTE_MS;
 
 /** "23:00 to 02:00", "briefly at 06:00", or "now to 02:00" once the interval has started. */
 export function describeInterval({start, end}: Interval, time: number, {formatTime}: Formatter): string {
-  if (start > time && end - start < BRIEF_BELOW_MS) {
+  if (start > time && end - start < MIN_RANGE_DURATION_MS) {
     return `briefly at ${formatTime(start)}`;
   }
   return `${start <= time ? 'now' : formatTime(start)} to ${formatTime(end)}`;
@@ -33,7 +33,7 @@ export function describeTonight([tonight, ...laterNights]: NightOutlook[], time:
   const {darkness, verdict, bestWindow} = tonight;
   const betterNights = laterNights.filter(night => getViewingRank(night) > getViewingRank(tonight));
   const betterNight = greatest(betterNights, getViewingRank);
-  const nextChance = betterNight && `${formatNightWeekday(betterNight)} looks better.`;
+  const betterNightText = betterNight && `${formatNightWeekday(betterNight)} looks better.`;
   if (darkness === null) {
     return 'No darkness tonight';
   }
@@ -41,12 +41,12 @@ export function describeTonight([tonight, ...laterNights]: NightOutlook[], time:
     return 'No forecast for tonight yet';
   }
   if (bestWindow === null) {
-    const isQuietThroughout = laterNights.every(night => night.verdict === 'None');
-    const withoutNextChance = isQuietThroughout ? 'Unlikely for the next three nights' : 'Unlikely tonight';
-    return nextChance ? `Unlikely tonight. ${nextChance}` : withoutNextChance;
+    const areLaterNightsQuiet = laterNights.every(night => night.verdict === 'None');
+    const fallbackTitle = areLaterNightsQuiet ? 'Unlikely for the next three nights' : 'Unlikely tonight';
+    return betterNightText ? `Unlikely tonight. ${betterNightText}` : fallbackTitle;
   }
   if (isOvercast(bestWindow.meanCloud)) {
-    return nextChance ? `Clouded out tonight. ${nextChance}` : 'Clouded out tonight';
+    return betterNightText ? `Clouded out tonight. ${betterNightText}` : 'Clouded out tonight';
   }
   const label = bestWindow.verdict === 'Possible' ? 'Faint chance' : 'Best tonight';
   return `${label}: ${describeInterval(bestWindow, time, formatter)}`;

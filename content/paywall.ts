@@ -1,6 +1,5 @@
 import type {Offering} from 'services/billing';
-
-const MONTHS_PER_YEAR = 12;
+import {MONTHS_PER_YEAR} from 'utils/duration';
 
 export const PURCHASE_MESSAGES = {
   pending: 'Your purchase is waiting for approval. Pro unlocks as soon as it goes through.',

@@ -1,4 +1,4 @@
-import {describeQuietSky, describeWhereToLook} from 'content/advice';
+import {describeQuietSky, describeViewingDirection} from 'content/advice';
 import type {Explanation} from 'content/explanations';
 import {capitalizeText, formatCount, formatKp, formatNumber, type Formatter} from 'content/format';
 import {describeMoonPhase} from 'content/sky';
@@ -62,7 +62,7 @@ export function describeSimulation({isDark, verdict, view}: Visibility, kp: numb
     return 'Daylight hides the aurora at this time.';
   }
   if (verdict !== null && verdict !== 'None' && view !== null) {
-    return describeWhereToLook(verdict, view);
+    return describeViewingDirection(verdict, view);
   }
   return describeQuietSky(kp, visibleKp);
 }

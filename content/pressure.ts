@@ -1,7 +1,7 @@
 import {formatNumber} from 'content/format';
 import type {ColorToken} from 'theme/colors';
 
-const USUAL_PRESSURE_NPA = 2;
+const BASELINE_PRESSURE_NPA = 2;
 
 export interface PressureDescription {
   level: string;
@@ -23,7 +23,7 @@ export function describePressure(pressureNpa: number | null): PressureDescriptio
   if (pressureNpa === null || match === undefined) {
     return {level: 'No data', note: 'Wind speed or density is missing', color: 'text.stale'};
   }
-  const multiple = formatNumber(pressureNpa / USUAL_PRESSURE_NPA);
+  const multiple = formatNumber(pressureNpa / BASELINE_PRESSURE_NPA);
   const multipleText = multiple === '2' ? 'twice' : `${multiple} times`;
   return {level: match.level, color: match.color, note: match.note ?? `About ${multipleText} the usual level`};
 }

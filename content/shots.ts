@@ -1,6 +1,6 @@
 import {groups, max} from 'd3-array';
 
-import {formatKp} from 'content/format';
+import {formatCount, formatKp} from 'content/format';
 import {findNight} from 'domain/night';
 import type {Shot} from 'domain/shot';
 import {formatIsoDate} from 'utils/timeZone';
@@ -18,7 +18,7 @@ export function getShotTitle({title}: Shot): string {
 /** Groups by night, so that a session that passes midnight stays together. Keeps the order of `allShots`. */
 export function groupShots(allShots: Shot[], timeZone: string): ShotGroup[] {
   return groups(allShots, shot => findNight(shot.takenAt, timeZone).date).map(([date, shots]) => {
-    const count = shots.length === 1 ? '1 shot' : `${shots.length} shots`;
+    const count = formatCount(shots.length, 'shot');
     const peakKp = max(shots, shot => shot.kp);
     return {
       title: formatIsoDate(date, 'EEE d MMM yyyy'),

@@ -1,8 +1,13 @@
-import {isOvercast} from 'domain/cloud';
+import {CLEAR_BELOW_PERCENT, CLOUDY_FROM_PERCENT, isOvercast} from 'domain/cloud';
 import type {Moon} from 'domain/sky';
 
-const CLEAR_BELOW_PERCENT = 20;
-export const CLOUDY_FROM_PERCENT = 50;
+/** In ascending order of the illuminated fraction at which each phase ends. The moon is full after the last. */
+const MOON_PHASES = [
+  {name: 'new moon', endFraction: 0.03},
+  {name: 'crescent moon', endFraction: 0.4},
+  {name: 'half moon', endFraction: 0.6},
+  {name: 'gibbous moon', endFraction: 0.97},
+];
 
 /** "clear", "some cloud", "cloudy" or "overcast" */
 export function describeCloud(cloudTotal: number): string {
@@ -15,16 +20,6 @@ export function describeCloud(cloudTotal: number): string {
   return cloudTotal >= CLEAR_BELOW_PERCENT ? 'some cloud' : 'clear';
 }
 
-/** "new moon", "crescent moon", "half moon", "gibbous moon" or "full moon" */
 export function describeMoonPhase({fraction}: Pick<Moon, 'fraction'>): string {
-  if (fraction < 0.03) {
-    return 'new moon';
-  }
-  if (fraction < 0.4) {
-    return 'crescent moon';
-  }
-  if (fraction < 0.6) {
-    return 'half moon';
-  }
-  return fraction < 0.97 ? 'gibbous moon' : 'full moon';
+  return MOON_PHASES.find(phase => fraction < phase.endFraction)?.name ?? 'full moon';
 }

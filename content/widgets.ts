@@ -1,11 +1,8 @@
 /** Phrases that fit on one line of a small widget. */
 import {describeBearing, formatCompassPoint} from 'content/direction';
 import type {Formatter} from 'content/format';
-import {CLOUDY_FROM_PERCENT} from 'content/sky';
-import {STORM_LEVEL_NAMES} from 'content/stormLevels';
-import {type CloudHour, isOvercast} from 'domain/cloud';
+import {type CloudHour, CLOUDY_FROM_PERCENT, isOvercast} from 'domain/cloud';
 import type {Conditions} from 'domain/conditions';
-import {computeGLevel} from 'domain/kp';
 import {findTonight} from 'domain/night';
 import {findDarkInterval} from 'domain/sky';
 import {HOUR_MS} from 'utils/duration';
@@ -40,12 +37,6 @@ export function composeShortAdvice(conditions: Conditions, timeZone: string, for
     return `Aim a camera ${formatCompassPoint(view.bearing)}`;
   }
   return verdict === 'Overhead' ? 'Look straight up' : `Look ${describeBearing(view.bearing)}`;
-}
-
-/** "No storm", "Minor storm" and so on. */
-export function describeStormLevel(kp: number): string {
-  const gLevel = computeGLevel(kp);
-  return gLevel === 0 ? 'No storm' : `${STORM_LEVEL_NAMES[gLevel]} storm`;
 }
 
 function isCloudy({cloudTotal}: CloudHour): boolean {

@@ -4,7 +4,7 @@ import {formatBz, formatNumber, type Formatter} from 'content/format';
 import type {Readout} from 'content/readout';
 import type {WindSegment, WindTransit} from 'domain/windTransit';
 
-const MOSTLY_FRACTION = 2 / 3;
+const MAJORITY_FRACTION = 2 / 3;
 
 export const WIND_TRANSIT_EXPLANATION: Explanation = {
   title: 'Solar wind on its way',
@@ -29,10 +29,10 @@ export function describeWindInTransit(transit: WindTransit | null): string {
     return 'No readings of the wind now on its way.';
   }
   const southFraction = bzValues.filter(bz => bz < 0).length / bzValues.length;
-  if (southFraction >= MOSTLY_FRACTION) {
+  if (southFraction >= MAJORITY_FRACTION) {
     return 'Mostly south Bz, which feeds the aurora.';
   }
-  return 1 - southFraction >= MOSTLY_FRACTION
+  return 1 - southFraction >= MAJORITY_FRACTION
     ? 'Mostly north Bz, which calms the aurora.'
     : 'A mix of north and south Bz.';
 }

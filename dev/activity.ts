@@ -35,7 +35,7 @@ export function computeNoise(minute: number, seed: number): number {
   );
 }
 
-function getCycleMinute(minute: number): number {
+function getSubstormCycleMinute(minute: number): number {
   const cycleCount = (minute + START_CYCLE_MINUTE) / SUBSTORM_CYCLE_MINUTES;
   return (cycleCount - Math.floor(cycleCount)) * SUBSTORM_CYCLE_MINUTES;
 }
@@ -56,9 +56,9 @@ export const STORM_ACTIVITY: Activity = {
     speed: getStormSpeed(minute) + 7 * computeNoise(minute, 1),
     density: 6.5 + 0.8 * computeNoise(minute, 2),
     by: 3 + 1.5 * computeNoise(minute, 3),
-    bz: getStormBz(getCycleMinute(minute)) + 1.1 * computeNoise(minute, 4),
+    bz: getStormBz(getSubstormCycleMinute(minute)) + 1.1 * computeNoise(minute, 4),
   }),
-  getHpDisturbance: minute => getStormHp(getCycleMinute(minute)) + 0.9 * computeNoise(minute, 5),
+  getHpDisturbance: minute => getStormHp(getSubstormCycleMinute(minute)) + 0.9 * computeNoise(minute, 5),
 };
 
 // prettier-ignore

@@ -1,4 +1,4 @@
-/** What the browser preview needs in order to stand in for a phone. */
+/** Emulates a phone's window size, text size and deep links in the browser preview. */
 import {Dimensions, Platform} from 'react-native';
 
 import {LINK_PREFIX} from 'routes';

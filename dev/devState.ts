@@ -3,7 +3,7 @@ import {FakeClock} from 'dev/fakes/FakeClock';
 import {type Scenario, SCENARIOS} from 'dev/scenarios';
 import {MINUTE_MS} from 'utils/duration';
 
-/** The simulated world that every fake reads. A test changes it between steps. */
+/** The scenario, settings and clock that every fake reads. A test changes them between steps. */
 export class DevState {
   scenario: Scenario;
   readonly clock: FakeClock;

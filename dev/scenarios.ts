@@ -2,7 +2,7 @@ import {type Activity, createCurve, QUIET_ACTIVITY, STORM_ACTIVITY} from 'dev/ac
 import type {DevSettings} from 'dev/devOptions';
 import type {NamedLocation} from 'domain/location';
 
-/** One story, from which the clock, the position and every provider response are derived. */
+/** The data from which the clock, the position and every provider response are derived. */
 export interface Scenario extends Activity {
   location: NamedLocation;
   startTime: number;

@@ -26,7 +26,11 @@ export async function startDevServices(changes: Record<string, string>): Promise
   // The scenario's clock starts over, so earlier downloads would lie in its future.
   await AsyncStorage.removeItem(FEED_CACHE_KEY);
   const services = createFakeServices(new DevState(settings, saveDevSettings), AsyncStorage);
-  services.system.openedUrlListeners.addListener(url => url.startsWith('https:') && void openURL(url));
+  services.system.openedUrlListeners.addListener(url => {
+    if (url.startsWith('https:')) {
+      void openURL(url);
+    }
+  });
   if (services.devState.scenario.network === 'live') {
     services.clock.setTime(Date.now());
   }

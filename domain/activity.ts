@@ -1,14 +1,9 @@
 /** Estimates of geomagnetic activity from the solar wind. */
-import {
-  computeMagneticLocalTime,
-  computeSunMagLon,
-  type CorrectedCoordinates,
-  DEGREES_PER_HOUR,
-} from 'domain/geomagnetic';
+import {computeMagneticLocalTime, computeSunMagLon, type CorrectedCoordinates} from 'domain/geomagnetic';
 import {MAX_KP} from 'domain/kp';
 import {extractValues, type ValueSample} from 'domain/series';
 import {computeNewell, type SolarWindSample} from 'domain/solarWind';
-import {computeCosine} from 'domain/sphere';
+import {computeCosine, DEGREES_PER_HOUR} from 'domain/sphere';
 import {HOUR_MS} from 'utils/duration';
 import {clampValue} from 'utils/math';
 

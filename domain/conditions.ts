@@ -1,5 +1,5 @@
 import {computeLocalK} from 'domain/activity';
-import {type CloudHour, findCloudHour} from 'domain/cloud';
+import {type CloudHour, readCloudHour} from 'domain/cloud';
 import type {FeedData} from 'domain/feedData';
 import {readForecast, type Reading} from 'domain/freshness';
 import type {Observer} from 'domain/observer';
@@ -33,13 +33,12 @@ export function computeConditions(feeds: FeedData, observer: Observer, time: num
   const weather = computeSpaceWeather(feeds, time);
   const {estimatedKp} = weather;
   const cloudForecast = readForecast(feeds.cloud, HOUR_MS, time);
-  const cloudHour = findCloudHour(cloudForecast?.value ?? [], time);
   return {
     ...weather,
     observer,
     visibility: computeLiveVisibility(weather, observer),
     localK: estimatedKp && {...estimatedKp, value: computeLocalK(estimatedKp.value, observer, time)},
     cloudForecast,
-    cloud: cloudForecast && cloudHour && {...cloudForecast, value: cloudHour},
+    cloud: readCloudHour(cloudForecast, time),
   };
 }

@@ -8,10 +8,10 @@ export type CoordinateResult = {degrees: number} | {problem: CoordinateProblem};
 export const AXES = {lat: {maxDegrees: 90, hemispheres: 'NS'}, lon: {maxDegrees: 180, hemispheres: 'EW'}};
 
 const MAX_TEXT_LENGTH = 80;
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
+const NUMBER_PATTERN = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
 /** Groups: leading hemisphere, sign, degrees, minutes, seconds, trailing hemisphere. */
-const COORDINATE = new RegExp(
-  `^([NSEW])? ?([+-])? ?${NUMBER} ?(?:° ?(?:${NUMBER} ?' ?(?:${NUMBER} ?")?)?)? ?([NSEW])?$`,
+const COORDINATE_PATTERN = new RegExp(
+  `^([NSEW])? ?([+-])? ?${NUMBER_PATTERN} ?(?:° ?(?:${NUMBER_PATTERN} ?' ?(?:${NUMBER_PATTERN} ?")?)?)? ?([NSEW])?$`,
 );
 const PAIR_SEPARATOR = / ?[,;/] ?| /g;
 
@@ -35,7 +35,7 @@ export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
   if (text.trim() === '') {
     return {problem: 'empty'};
   }
-  const match = text.length <= MAX_TEXT_LENGTH && COORDINATE.exec(normalizeSymbols(text));
+  const match = text.length <= MAX_TEXT_LENGTH && COORDINATE_PATTERN.exec(normalizeSymbols(text));
   if (!match) {
     return {problem: 'unreadable'};
   }
@@ -72,7 +72,7 @@ function parseAxes(latText: string, lonText: string): Coordinates | null {
  */
 export function parseCoordinatePair(text: string): Coordinates | null {
   const normalized = text.length <= MAX_TEXT_LENGTH ? normalizeSymbols(text) : '';
-  if (COORDINATE.test(normalized)) {
+  if (COORDINATE_PATTERN.test(normalized)) {
     return null;
   }
   const readings = [...normalized.matchAll(PAIR_SEPARATOR)].flatMap(separator => {

@@ -8,7 +8,7 @@ import {findNight} from 'domain/night';
 import {containsTime, intersectIntervals, type Interval} from 'domain/series';
 import {findDarkInterval} from 'domain/sky';
 import type {Coordinates} from 'domain/sphere';
-import {HOUR_MS} from 'utils/duration';
+import {floorTime, HOUR_MS} from 'utils/duration';
 
 const DEFAULT_PAST_INTERVAL_COUNT = 2;
 const FUTURE_DURATION_MS = 72 * HOUR_MS;
@@ -59,7 +59,7 @@ export function computeForecastTimeline(
   timeZone: string,
   pastIntervalCount = DEFAULT_PAST_INTERVAL_COUNT,
 ): ForecastTimeline {
-  const currentStart = Math.floor(conditions.time / KP_INTERVAL_MS) * KP_INTERVAL_MS;
+  const currentStart = floorTime(conditions.time, KP_INTERVAL_MS);
   const span = {start: currentStart - pastIntervalCount * KP_INTERVAL_MS, end: currentStart + FUTURE_DURATION_MS};
   return {
     span,

@@ -1,14 +1,19 @@
 import table from 'assets/data/geomagneticTable.json';
 import {computeMagLon} from 'domain/dipole';
 import {computeSubsolarPoint} from 'domain/sky';
-import {convertToCoordinates, convertToVector, type Coordinates, normalizeBearing, type Vector} from 'domain/sphere';
+import {
+  convertToCoordinates,
+  convertToVector,
+  type Coordinates,
+  DEGREES_PER_HOUR,
+  normalizeBearing,
+  type Vector,
+} from 'domain/sphere';
 
 export interface CorrectedCoordinates {
   correctedLat: number;
   correctedLon: number;
 }
-
-export const DEGREES_PER_HOUR = 15;
 
 let nodeVectors: Vector[][] | undefined;
 

@@ -27,6 +27,10 @@ export function convertToThirds(kp: number): number {
   return Math.round(3 * kp);
 }
 
+export function roundToNearestThird(kp: number): number {
+  return convertToThirds(kp) / 3;
+}
+
 export function isKpAtLeast(kp: number, thresholdKp: number): boolean {
   return convertToThirds(kp) >= convertToThirds(thresholdKp);
 }

@@ -1,11 +1,10 @@
-import {DEGREES_PER_HOUR} from 'domain/geomagnetic';
 import type {Sample} from 'domain/series';
-import {normalizeBearing} from 'domain/sphere';
+import {DEGREES_PER_HOUR, normalizeBearing} from 'domain/sphere';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/duration';
 
 const LONGITUDE_BY_SATELLITE: Partial<Record<number, number>> = {18: -137, 19: -75.2};
-const NIGHTSIDE = {startHour: 18, endHour: 6};
-const RISE = {minNt: 10, windowMs: 5 * MINUTE_MS};
+const NIGHTSIDE_HOURS = {startHour: 18, endHour: 6};
+const RISE_THRESHOLD = {minNt: 10, windowMs: 5 * MINUTE_MS};
 export const TREND_WINDOW_MS = 20 * MINUTE_MS;
 /** The largest offset between the start of the trend window and the sample that stands for it. */
 const TREND_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -19,10 +18,6 @@ export interface MagnetometerSeries {
   /** The GOES number, for example 19. */
   satellite: number;
   samples: HpSample[];
-}
-
-export interface HpRise extends HpSample {
-  riseNt: number;
 }
 
 export function isKnownSatellite(satellite: number): boolean {
@@ -43,7 +38,7 @@ export function computeHoursFromMidnight(satellite: number, time: number): numbe
 
 export function isOnNightside(satellite: number, time: number): boolean {
   const localTime = computeSatelliteLocalTime(satellite, time);
-  return localTime !== null && (localTime >= NIGHTSIDE.startHour || localTime < NIGHTSIDE.endHour);
+  return localTime !== null && (localTime >= NIGHTSIDE_HOURS.startHour || localTime < NIGHTSIDE_HOURS.endHour);
 }
 
 export function areAllSatellitesOnDayside(time: number): boolean {
@@ -53,28 +48,28 @@ export function areAllSatellitesOnDayside(time: number): boolean {
 /** Returns the next time at which `satellite` enters the night side, or null for an unknown satellite. */
 export function findNextNightsideTime(satellite: number, time: number): number | null {
   const localTime = computeSatelliteLocalTime(satellite, time);
-  return localTime === null ? null : Math.round(time + ((NIGHTSIDE.startHour - localTime + 24) % 24) * HOUR_MS);
+  return localTime === null ? null : Math.round(time + ((NIGHTSIDE_HOURS.startHour - localTime + 24) % 24) * HOUR_MS);
 }
 
 /** Returns every nightside sample that is more than 10 nT above a sample of the preceding 5 minutes. */
-export function findRisingSamples({satellite, samples}: MagnetometerSeries): HpRise[] {
-  const rises: HpRise[] = [];
+export function findRisingSamples({satellite, samples}: MagnetometerSeries): HpSample[] {
+  const rises: HpSample[] = [];
   samples.forEach(({time, hp}, sampleIndex) => {
     let minHp = hp;
-    for (let index = sampleIndex - 1; index >= 0 && time - samples[index].time <= RISE.windowMs; index--) {
+    for (let index = sampleIndex - 1; index >= 0 && time - samples[index].time <= RISE_THRESHOLD.windowMs; index--) {
       minHp = Math.min(minHp, samples[index].hp);
     }
-    if (hp - minHp > RISE.minNt && isOnNightside(satellite, time)) {
-      rises.push({time, hp, riseNt: hp - minHp});
+    if (hp - minHp > RISE_THRESHOLD.minNt && isOnNightside(satellite, time)) {
+      rises.push({time, hp});
     }
   });
   return rises;
 }
 
 /** One jump in Hp makes several consecutive samples rise. This keeps the first of each jump. */
-export function selectRiseStarts(risingSamples: HpRise[]): HpRise[] {
+export function selectRiseStarts(risingSamples: HpSample[]): HpSample[] {
   return risingSamples.filter(
-    (rise, index) => index === 0 || rise.time - risingSamples[index - 1].time > RISE.windowMs,
+    (rise, index) => index === 0 || rise.time - risingSamples[index - 1].time > RISE_THRESHOLD.windowMs,
   );
 }
 

@@ -4,7 +4,7 @@ import type {Coordinates} from 'domain/sphere';
 import {HOUR_MS} from 'utils/duration';
 import {addDaysToDate, getZonedDate, type IsoDate, parseZonedTime} from 'utils/timeZone';
 
-const NOON = '12:00';
+export const NOON = '12:00';
 /** A night without darkness stops being "tonight" this long before noon. */
 const MORNING_DURATION_MS = 6 * HOUR_MS;
 const MAX_DAYS_WITHOUT_DARKNESS = 366;

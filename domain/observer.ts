@@ -1,9 +1,9 @@
 import {computeMagLat, computePoleBearing} from 'domain/dipole';
-import {computeCorrectedCoordinates, type CorrectedCoordinates, DEGREES_PER_HOUR} from 'domain/geomagnetic';
+import {computeCorrectedCoordinates, type CorrectedCoordinates} from 'domain/geomagnetic';
 import {KP_VALUES, MAX_KP} from 'domain/kp';
 import {createModelSampler, type OvalSampler} from 'domain/oval';
 import {computeSectorIntensity, findSectorCells, type SectorCells} from 'domain/ovalView';
-import type {Coordinates} from 'domain/sphere';
+import {type Coordinates, DEGREES_PER_HOUR} from 'domain/sphere';
 import {type KpThresholds, VISIBLE_VIEW_PROBABILITY} from 'domain/verdict';
 import {clampValue} from 'utils/math';
 

@@ -5,7 +5,7 @@ import {findCloudHour, isOvercast} from 'domain/cloud';
 import type {Conditions} from 'domain/conditions';
 import {findKpAt} from 'domain/kp';
 import {createNight, findTonight, type Night} from 'domain/night';
-import {containsTime, findRuns, intersectIntervals, type Interval} from 'domain/series';
+import {containsTime, findRuns, getMidpoint, intersectIntervals, type Interval} from 'domain/series';
 import {computeMoon, findDarkInterval, type Moon} from 'domain/sky';
 import {getVerdictRank, isVerdictAtLeast, type Verdict} from 'domain/verdict';
 import {computeVisibility} from 'domain/visibility';
@@ -46,10 +46,6 @@ export interface NightOutlook extends Night {
   moon: Moon;
 }
 
-function getMidpoint({start, end}: Interval): number {
-  return (start + end) / 2;
-}
-
 function computeOutlookHour(conditions: Conditions, hour: Interval, darkness: Interval | null): OutlookHour {
   const {observer} = conditions;
   const darkPart = darkness && intersectIntervals(hour, darkness);
@@ -81,7 +77,7 @@ function findBestVerdict(hours: OutlookHour[]): Verdict | null {
   return greatest(hours, hour => getVerdictRank(hour.verdict))?.verdict ?? null;
 }
 
-/** A few quiet hours say nothing about a night of which most has no forecast. */
+/** Returns null in place of None when more than half of `hours` have no verdict. */
 function findNightVerdict(hours: OutlookHour[]): Verdict | null {
   const verdict = findBestVerdict(hours) ?? 'None';
   const unknownHourCount = hours.filter(hour => hour.verdict === null).length;
@@ -95,8 +91,13 @@ function computeMeanCloud(hours: OutlookHour[]): number | null {
 /** Returns the runs of hours that can hold the best window: naked-eye aurora before faint, open sky before overcast. */
 function findCandidateRuns(hours: OutlookHour[]): OutlookHour[][] {
   const minVerdict = isVerdictAtLeast(findBestVerdict(hours), 'Visible') ? 'Visible' : 'Possible';
-  const openRuns = findRuns(hours, hour => isVerdictAtLeast(hour.verdict, minVerdict) && !isOvercast(hour.cloudTotal));
-  return openRuns.length > 0 ? openRuns : findRuns(hours, hour => isVerdictAtLeast(hour.verdict, minVerdict));
+  const nonOvercastRuns = findRuns(
+    hours,
+    hour => isVerdictAtLeast(hour.verdict, minVerdict) && !isOvercast(hour.cloudTotal),
+  );
+  return nonOvercastRuns.length > 0
+    ? nonOvercastRuns
+    : findRuns(hours, hour => isVerdictAtLeast(hour.verdict, minVerdict));
 }
 
 function findBestWindow(hours: OutlookHour[], darkness: Interval): ViewingWindow | null {

@@ -9,7 +9,7 @@ export const MAX_PROBABILITY = 100;
 const RADIANS_PER_HOUR = Math.PI / 12;
 
 /** Fitted to 31 NOAA grids, and extrapolated above Kp 5.6. */
-const MODEL = {
+const OVAL_MODEL = {
   centerLat: 71.9,
   centerShiftPerKp: 0.63,
   centerAmplitude: 4.4,
@@ -48,13 +48,14 @@ export function findNearestCell(coordinates: Coordinates): OvalCell {
 
 export function computeModelProbability(kp: number, correctedLat: number, magneticLocalTime: number): number {
   const center =
-    MODEL.centerLat -
-    MODEL.centerShiftPerKp * kp -
-    MODEL.centerAmplitude * Math.cos(RADIANS_PER_HOUR * (magneticLocalTime - MODEL.lowestCenterHour));
-  const nightFactor = ((1 + Math.cos(RADIANS_PER_HOUR * (magneticLocalTime - MODEL.brightestHour))) / 2) ** 2;
+    OVAL_MODEL.centerLat -
+    OVAL_MODEL.centerShiftPerKp * kp -
+    OVAL_MODEL.centerAmplitude * Math.cos(RADIANS_PER_HOUR * (magneticLocalTime - OVAL_MODEL.lowestCenterHour));
+  const nightFactor = ((1 + Math.cos(RADIANS_PER_HOUR * (magneticLocalTime - OVAL_MODEL.brightestHour))) / 2) ** 2;
   const peak =
-    (MODEL.basePeak + MODEL.peakPerSquaredKp * kp ** 2) * (MODEL.daysideShare + (1 - MODEL.daysideShare) * nightFactor);
-  const probability = peak * Math.exp(-((Math.abs(correctedLat) - center) ** 2) / (2 * MODEL.widthLat ** 2));
+    (OVAL_MODEL.basePeak + OVAL_MODEL.peakPerSquaredKp * kp ** 2) *
+    (OVAL_MODEL.daysideShare + (1 - OVAL_MODEL.daysideShare) * nightFactor);
+  const probability = peak * Math.exp(-((Math.abs(correctedLat) - center) ** 2) / (2 * OVAL_MODEL.widthLat ** 2));
   return Math.min(MAX_PROBABILITY, probability);
 }
 

@@ -1,4 +1,4 @@
-/** What the oval looks like from one point on the ground. */
+/** The intensity and elevation of the oval by direction, from one point on the ground. */
 import {least, maxIndex, range, sum} from 'd3-array';
 
 import {findNearestCell, type OvalCell, type OvalSampler} from 'domain/oval';

@@ -38,8 +38,6 @@ export interface SpaceWeather {
   substorm: SubstormState;
   series: {
     kp: KpSample[];
-    minuteKp: KpSample[];
-    solarWind: SolarWindSample[];
     windSpeed: ValueSample[];
     bz: ValueSample[];
     windDrivers: WindDrivers;
@@ -71,7 +69,6 @@ export function computeSpaceWeather(feeds: FeedData, time: number): SpaceWeather
   // A row that was premature when it was downloaded stays unreliable after its interval has ended.
   const kpSamples = feeds.kp ? selectEndedIntervals(feeds.kp.value, Math.min(time, feeds.kp.fetchedAt)) : [];
   const newestKp = kpSamples.at(-1);
-  const minuteKpSamples = feeds.minuteKp?.value ?? [];
   const solarWind = combineSolarWind(feeds);
   const windDrivers = computeWindDrivers(solarWind);
   const speedSamples = extractValues(solarWind, sample => sample.speed);
@@ -80,7 +77,7 @@ export function computeSpaceWeather(feeds: FeedData, time: number): SpaceWeather
   const magnetometers = [feeds.primaryGoes, feeds.secondaryGoes].flatMap(download => download?.value ?? []);
 
   const kp = feeds.kp && newestKp ? readIntervalKp(newestKp, feeds.kp.fetchedAt, time) : null;
-  const minuteKp = readMinuteKp(minuteKpSamples, time);
+  const minuteKp = readMinuteKp(feeds.minuteKp?.value ?? [], time);
   const estimatedKp = readEstimatedKp(windDrivers, kp, time);
 
   return {
@@ -98,6 +95,6 @@ export function computeSpaceWeather(feeds: FeedData, time: number): SpaceWeather
     kpForecast: readForecast(feeds.kpForecast, KP_INTERVAL_MS, time),
     grid: feeds.oval && isFresh(feeds.oval.value.observedAt, time, GRID_USABLE_FOR_MS) ? feeds.oval.value : null,
     substorm: detectSubstorm(bzSamples, magnetometers, time),
-    series: {kp: kpSamples, minuteKp: minuteKpSamples, solarWind, windSpeed: speedSamples, bz: bzSamples, windDrivers},
+    series: {kp: kpSamples, windSpeed: speedSamples, bz: bzSamples, windDrivers},
   };
 }

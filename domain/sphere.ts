@@ -9,6 +9,7 @@ export type Vector = [x: number, y: number, z: number];
 
 export const EARTH_RADIUS_KM = 6371.2;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const DEGREES_PER_HOUR = 15;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 export function computeSine(degrees: number): number {

@@ -6,7 +6,7 @@ import {
   findFallingSamples,
   findNextNightsideTime,
   findRisingSamples,
-  type HpRise,
+  type HpSample,
   isOnNightside,
   type MagnetometerSeries,
   selectRiseStarts,
@@ -29,7 +29,7 @@ const PHASE_END_MS = {onset: 5 * MINUTE_MS, expansion: 30 * MINUTE_MS, recovery:
 
 export interface DisplayedSeries extends MagnetometerSeries {
   /** The first sample of every nightside rise, with or without a growth phase. */
-  rises: HpRise[];
+  rises: HpSample[];
   /** The median of `samples`. */
   baselineHp: number;
   updatedAt: number;
@@ -54,7 +54,7 @@ export function isActivePhase(phase: SubstormPhase): boolean {
 }
 
 /** Returns a lookup of the last sample at or before a time. Successive times must not decrease. */
-function createCursor<T extends Sample>(samples: T[]): (time: number) => T | undefined {
+function createCursor<Item extends Sample>(samples: Item[]): (time: number) => Item | undefined {
   let nextIndex = 0;
   return time => {
     while (nextIndex < samples.length && samples[nextIndex].time <= time) {

@@ -1,12 +1,12 @@
 /** The data of the Hp and Bz chart, on one time span. */
 import {mean, range, rollup} from 'd3-array';
 
-import type {HpRise} from 'domain/magnetometer';
+import type {HpSample} from 'domain/magnetometer';
 import {extractValues, type Interval, sliceWindow, type ValueSample} from 'domain/series';
 import type {DisplayedSeries} from 'domain/substorm';
-import {HOUR_MS, MINUTE_MS} from 'utils/duration';
+import {floorTime, HOUR_MS, MINUTE_MS} from 'utils/duration';
 
-const DURATION_MS = 6 * HOUR_MS;
+const TIMELINE_DURATION_MS = 6 * HOUR_MS;
 export const BIN_DURATION_MS = 5 * MINUTE_MS;
 
 /** The means of BIN_DURATION_MS, in nT. Null is a gap. */
@@ -20,12 +20,12 @@ export interface SubstormTimeline {
   span: Interval;
   hpSamples: ValueSample[];
   bzSamples: ValueSample[];
-  rises: HpRise[];
+  rises: HpSample[];
   bins: FieldBin[];
 }
 
 function getBinStart({time}: {time: number}): number {
-  return Math.floor(time / BIN_DURATION_MS) * BIN_DURATION_MS;
+  return floorTime(time, BIN_DURATION_MS);
 }
 
 function computeMeansByBinStart(samples: ValueSample[]): Map<number, number | undefined> {
@@ -38,10 +38,13 @@ export function computeSubstormTimeline(
   allBzSamples: ValueSample[],
   time: number,
 ): SubstormTimeline {
-  const span = {start: time - DURATION_MS, end: time};
-  const hpSamples = extractValues(sliceWindow(magnetometer?.samples ?? [], time, DURATION_MS), sample => sample.hp);
-  const bzSamples = sliceWindow(allBzSamples, time, DURATION_MS);
-  const rises = sliceWindow(magnetometer?.rises ?? [], time, DURATION_MS);
+  const span = {start: time - TIMELINE_DURATION_MS, end: time};
+  const hpSamples = extractValues(
+    sliceWindow(magnetometer?.samples ?? [], time, TIMELINE_DURATION_MS),
+    sample => sample.hp,
+  );
+  const bzSamples = sliceWindow(allBzSamples, time, TIMELINE_DURATION_MS);
+  const rises = sliceWindow(magnetometer?.rises ?? [], time, TIMELINE_DURATION_MS);
   const hpMeans = computeMeansByBinStart(hpSamples);
   const bzMeans = computeMeansByBinStart(bzSamples);
   const firstBinStart = getBinStart({time: span.start}) + BIN_DURATION_MS;

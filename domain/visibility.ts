@@ -28,7 +28,6 @@ export interface OvalView {
 }
 
 export interface Visibility {
-  time: number;
   isDark: boolean;
   /** Null in darkness when there is neither a grid nor a Kp. */
   verdict: Verdict | null;
@@ -49,7 +48,7 @@ export function computeVisibility(input: VisibilityInput): Visibility {
   const isDark = isDarkAt(observer, time);
   const sampleOval = selectSampler(input);
   if (sampleOval === null) {
-    return {time, isDark, verdict: isDark ? null : 'None', view: null};
+    return {isDark, verdict: isDark ? null : 'None', view: null};
   }
 
   const sectorIntensity = computeSectorIntensity(observer.sectorCells, sampleOval);
@@ -67,5 +66,5 @@ export function computeVisibility(input: VisibilityInput): Visibility {
     bearing: sectorIndex * SECTOR_WIDTH,
     elevation: computeSectorElevation(cells, sampleOval, verdict === 'Overhead' ? 0 : 1),
   };
-  return {time, isDark, verdict, view};
+  return {isDark, verdict, view};
 }

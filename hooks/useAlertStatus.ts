@@ -6,8 +6,8 @@ import {getFreshValue} from 'domain/freshness';
 import type {SavedLocation} from 'domain/location';
 import {findNextDarkDate, findTonight} from 'domain/night';
 import {findDarkInterval} from 'domain/sky';
-import {type AlertRemedy, useAlertRemedies} from 'hooks/useAlertRemedies';
 import {useAlertSettings} from 'hooks/useAlertSettings';
+import {type BlockerAction, useBlockerActions} from 'hooks/useBlockerActions';
 import {useConditions, useConditionsQueries} from 'hooks/useConditions';
 import {useFeedStatus} from 'hooks/useFeedStatus';
 import {useFormatter} from 'hooks/useFormatter';
@@ -20,7 +20,7 @@ import type {IsoDate} from 'utils/timeZone';
 export interface BlockerNotice {
   blocker: AlertBlocker;
   message: string;
-  remedy: AlertRemedy;
+  action: BlockerAction;
 }
 
 interface AlertStatus {
@@ -54,7 +54,7 @@ export function useAlertStatus(): AlertStatus {
   const feedStatus = useFeedStatus(Object.values(useConditionsQueries()));
   const notificationPermission = usePermission(services.push.permission);
   const locationPermission = usePermission(services.location.backgroundPermission);
-  const remedies = useAlertRemedies({notificationPermission, locationPermission, feedStatus});
+  const actions = useBlockerActions({notificationPermission, locationPermission, feedStatus});
   const quietEnd = useFormatter(TIME_OF_DAY_ZONE).formatTime(parseTimeOfDay(savedSettings.quietEnd));
   const {time} = conditions;
   const {hasDarknessTonight, nextDarkDate} = useDarkness(location, time);
@@ -79,7 +79,7 @@ export function useAlertStatus(): AlertStatus {
     notices: blockers.map(blocker => ({
       blocker,
       message: describeBlocker(blocker, {time, uncheckedSince, quietEnd, nextDarkDate}),
-      remedy: remedies[blocker],
+      action: actions[blocker],
     })),
     lastBackgroundCheckAt,
     notificationPermission,

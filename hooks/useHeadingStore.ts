@@ -42,7 +42,7 @@ export function useHeadingStore({lat, lon}: Coordinates): HeadingStore {
 
   useEffect(() => {
     if (!isScreenActive) {
-      return undefined;
+      return;
     }
     const declination = computeDeclination({lat, lon}, clock.getTime());
     return heading.subscribeToHeading(reading => store.applyReading(reading, declination));

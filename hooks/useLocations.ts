@@ -29,7 +29,11 @@ export function useLocations(): LocationsHandle {
     selectedLocation: findSelectedLocation(locations, selectedLocationId),
     addLocation: location => awaitSave(addLocation(services, location)),
     selectLocation: id => awaitSave(selectLocation(services, id)),
-    renameLocation: (id, name) => updateValue(all => all.map(entry => (entry.id === id ? {...entry, name} : entry))),
-    deleteLocation: id => updateValue(all => (canDeleteLocation(all) ? all.filter(entry => entry.id !== id) : all)),
+    renameLocation: (id, name) =>
+      updateValue(savedLocations => savedLocations.map(entry => (entry.id === id ? {...entry, name} : entry))),
+    deleteLocation: id =>
+      updateValue(savedLocations =>
+        canDeleteLocation(savedLocations) ? savedLocations.filter(entry => entry.id !== id) : savedLocations,
+      ),
   };
 }

@@ -2,7 +2,7 @@ import {focusManager} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
 
 import {useServices} from 'hooks/useServices';
-import {MINUTE_MS, SECOND_MS} from 'utils/duration';
+import {floorTime, MINUTE_MS, SECOND_MS} from 'utils/duration';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -18,5 +18,5 @@ function subscribeToTicks(listener: () => void): () => void {
 /** Returns the start of the current minute, and renders again when that changes. */
 export function useNow(): number {
   const {clock} = useServices();
-  return useSyncExternalStore(subscribeToTicks, () => Math.floor(clock.getTime() / MINUTE_MS) * MINUTE_MS);
+  return useSyncExternalStore(subscribeToTicks, () => floorTime(clock.getTime(), MINUTE_MS));
 }

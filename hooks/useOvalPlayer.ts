@@ -27,7 +27,7 @@ export function useOvalPlayer(): OvalPlayer {
   // Each step is scheduled after the previous frame has rendered, so a slow phone plays slower and stays responsive.
   useEffect(() => {
     if (!isPlaying || !isScreenActive) {
-      return undefined;
+      return;
     }
     const nextIndex = requestedIndex < maxFrameIndex ? requestedIndex + 1 : 0;
     const timer = setTimeout(() => setRequestedIndex(nextIndex), PLAYBACK_INTERVAL_MS);

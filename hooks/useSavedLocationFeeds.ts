@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {type CloudHour, findCloudHour} from 'domain/cloud';
+import {type CloudHour, readCloudHour} from 'domain/cloud';
 import {readForecast, type Reading} from 'domain/freshness';
 import {isDarkAt} from 'domain/sky';
 import type {Coordinates} from 'domain/sphere';
@@ -29,7 +29,11 @@ function useSequentialCloudRefresh(locations: Coordinates[], isEnabled: boolean)
     let isCancelled = false;
     function enqueueLocations(): void {
       for (const location of locations) {
-        void enqueueRefresh(async () => isCancelled || (await refreshFeed(services, createCloudFeed(location))));
+        void enqueueRefresh(async () => {
+          if (!isCancelled) {
+            await refreshFeed(services, createCloudFeed(location));
+          }
+        });
       }
     }
     enqueueLocations();
@@ -53,6 +57,5 @@ export function useSavedLocationFeeds(locations: Coordinates[], time: number, is
 /** Reads the cloud cover at `time` from the cache, and starts no request. */
 export function useCachedCloud(coordinates: Coordinates, time: number): Reading<CloudHour> | null {
   const forecast = readForecast(useFeed(createCloudFeed(coordinates), false).data, HOUR_MS, time);
-  const hour = findCloudHour(forecast?.value ?? [], time);
-  return forecast && hour && {...forecast, value: hour};
+  return readCloudHour(forecast, time);
 }

@@ -9,7 +9,7 @@ export function useThrottledValue<Value>(value: Value, intervalMs: number): Valu
 
   useEffect(() => {
     if (!state.isThrottled) {
-      return undefined;
+      return;
     }
     const timer = setTimeout(() => setState({...state, isThrottled: false}), intervalMs);
     return () => clearTimeout(timer);

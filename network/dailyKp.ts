@@ -12,7 +12,7 @@ import {DAY_MS, HOUR_MS} from 'utils/duration';
 
 const INTERVALS_PER_DAY = DAY_MS / KP_INTERVAL_MS;
 const DATE_TOKEN_COUNT = 3;
-/** Only the planetary columns have decimals, which tells a complete row from a truncated one. */
+/** Only the planetary columns have decimals, which distinguishes a complete row from a truncated one. */
 const PLANETARY_KP_TOKEN = /^-?\d+\.\d\d$/;
 const MAX_STORED_DAY_COUNT = 3 * 366;
 

@@ -8,11 +8,13 @@ import {MINUTE_MS} from 'utils/duration';
 
 /** A thruster firing shifts Hp by as much as a substorm does. Rows are discarded until this long after it. */
 const ARCJET_SETTLING_MS = 5 * MINUTE_MS;
+/** Excludes the fill values -999 and -9999. */
+const MAX_HP_NT = 512;
 
 const rowSchema = z.object({
   time_tag: utcTimeSchema,
   satellite: z.int(),
-  Hp: createMeasurementSchema(-512, 512),
+  Hp: createMeasurementSchema(-MAX_HP_NT, MAX_HP_NT),
   arcjet_flag: z.boolean().nullish(),
 });
 

@@ -26,7 +26,7 @@ export function createMeasurementSchema(min: number, max: number): z.ZodType<num
     });
 }
 
-/** Also accepts the two defects of SWPC bodies that a retry does not cure: trailing NUL bytes and bare NaN. */
+/** Also accepts the two defects of SWPC bodies that a retry does not fix: trailing NUL bytes and bare NaN. */
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);

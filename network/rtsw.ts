@@ -6,7 +6,7 @@ import {fetchBody} from 'network/http';
 import {parseRows, utcTimeSchema} from 'network/parsing';
 import {densitySchema, fieldSchema, requireMeasurements, speedSchema} from 'network/solarWind';
 import {SWPC_BASE_URL} from 'network/swpc';
-import {MINUTE_MS} from 'utils/duration';
+import {floorTime, MINUTE_MS} from 'utils/duration';
 
 const RTSW_URLS = [`${SWPC_BASE_URL}/json/rtsw/rtsw_wind_1m.json`, `${SWPC_BASE_URL}/json/rtsw/rtsw_mag_1m.json`];
 
@@ -24,7 +24,7 @@ export function parseRtsw(text: string): SolarWindSample[] {
   const activeRows = parseRows(text, rowSchema).filter(row => row.active);
   return requireMeasurements(
     activeRows.map(row => ({
-      time: Math.floor(row.time_tag / MINUTE_MS) * MINUTE_MS,
+      time: floorTime(row.time_tag, MINUTE_MS),
       speed: row.proton_speed,
       density: row.proton_density,
       by: row.by_gsm,

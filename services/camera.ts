@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
 
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 import type {CameraCapabilities, SensorSettings} from 'domain/exposure/plan';
 import type {Permission} from 'services/permission';
 
@@ -12,7 +12,7 @@ export interface CameraSession {
   /** Returns the URI of a temporary JPEG file at full resolution. */
   capturePhoto(): Promise<string>;
   /** Returns upright pixels at the resolution of a stack. */
-  captureFrame(): Promise<Frame>;
+  captureFrame(): Promise<CameraFrame>;
   /** Returns the URI of a temporary DNG file, or null when the camera reports that it has no RAW format. */
   captureRaw(settings: SensorSettings): Promise<string | null>;
   /** Autofocuses on the center and returns that lens position. The lens then returns to its previous position. */
@@ -30,7 +30,7 @@ export interface CameraService {
 
 /** Each method returns the URI of a temporary JPEG file. */
 export interface ImageProcessor {
-  encodeFrame(frame: Frame): Promise<string>;
+  encodeFrame(frame: CameraFrame): Promise<string>;
   createThumbnail(photoUri: string): Promise<string>;
 }
 

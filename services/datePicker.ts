@@ -2,12 +2,10 @@ import type {ComponentType} from 'react';
 
 import type {DisplaySettings} from 'content/format';
 
-export type DatePickerMode = 'date' | 'time' | 'datetime';
-
 /** All times are epoch milliseconds. */
 export interface DatePickerViewProps {
   title: string;
-  mode: DatePickerMode;
+  mode: 'time' | 'datetime';
   /** The initial selection. */
   value: number;
   /** The zone in which the user reads and enters the date and time: an IANA name or an offset such as `-07:00`. */

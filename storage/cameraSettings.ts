@@ -13,6 +13,4 @@ const cameraSettingsSchema = z.object({
   isRawUnsupported: z.boolean().default(false),
 });
 
-export type CameraSettings = z.infer<typeof cameraSettingsSchema>;
-
 export const CAMERA_SETTINGS_STORE = defineRecordStore('cameraSettings', cameraSettingsSchema);

@@ -36,7 +36,7 @@ const checkStateSchema = z.object({
   lastBackgroundCheckAt: timeSchema.nullable().default(null),
 });
 
-/** What one alert check hands to the next. */
+/** The state that persists between alert checks. */
 export type CheckState = z.infer<typeof checkStateSchema>;
 
 export const CHECK_STATE_STORE = defineRecordStore('checkState', checkStateSchema);

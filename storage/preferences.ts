@@ -11,6 +11,4 @@ const preferencesSchema = z.object({
   timeFormat: z.enum(['24h', '12h']).nullable().default(null),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
-
 export const PREFERENCES_STORE = defineRecordStore('preferences', preferencesSchema);

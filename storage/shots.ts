@@ -1,3 +1,4 @@
+import {sort} from 'd3-array';
 import {z} from 'zod';
 
 import {PRESET_NAMES} from 'domain/exposure/request';
@@ -40,7 +41,7 @@ export function insertShots(shots: Shot[], newShots: Shot[]): Shot[] {
     return shots;
   }
   const newIds = new Set(newShots.map(shot => shot.id));
-  return [...newShots, ...shots.filter(shot => !newIds.has(shot.id))].sort((a, b) => b.takenAt - a.takenAt);
+  return sort([...newShots, ...shots.filter(shot => !newIds.has(shot.id))], shot => -shot.takenAt);
 }
 
 export function updateShot(shots: Shot[], id: string, changes: Partial<Shot>): Shot[] {

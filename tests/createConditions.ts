@@ -4,7 +4,7 @@ import {createFormatter} from 'content/format';
 import {computeConditions} from 'domain/conditions';
 import {createObserver} from 'domain/observer';
 import {EDINBURGH} from 'tests/coordinates';
-import {DAY_MS, HOUR_MS} from 'utils/duration';
+import {DAY_MS, floorTime, HOUR_MS} from 'utils/duration';
 
 /**
  * Returns conditions from fresh feeds, by default in Edinburgh on a moonless Thursday evening.
@@ -18,7 +18,7 @@ export function createConditions({
   getCloud = _hour => 0,
 } = {}) {
   const time = Date.parse(isoTime);
-  const dayStart = time - (time % DAY_MS);
+  const dayStart = floorTime(time, DAY_MS);
   const kpRows = range(0, 96, 3).map(hour => ({
     time: dayStart + hour * HOUR_MS,
     kp: getForecastKp(hour),

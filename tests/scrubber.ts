@@ -3,7 +3,7 @@ import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 
 import {DEFAULT_TRACK_WIDTH, THUMB_RADIUS} from 'components/map/Scrubber';
 import {convertToTrackFraction} from 'domain/map/timeline';
-import {MIN_FRAME_INTERVAL_MS} from 'hooks/useFrame';
+import {MIN_FRAME_INTERVAL_MS} from 'hooks/useOvalFrame';
 import {flushPendingWork} from 'tests/renderApp';
 
 /** Drags or taps the player's track at `frameIndex`, and waits until the frame throttle has expired. */

@@ -26,19 +26,19 @@ function createWallClock(timeZone) {
 }
 
 async function simulateUser(userIndex, getRandom) {
-  const isTrueWithChance = probability => getRandom() < probability;
-  const pickItem = items => items[Math.floor(getRandom() * items.length)];
+  const sampleBoolean = probability => getRandom() < probability;
+  const sampleItem = items => items[Math.floor(getRandom() * items.length)];
   const user = {
-    isPro: isTrueWithChance(0.5),
-    hasQuietHours: isTrueWithChance(0.5),
-    customKp: pickItem([null, null, 3, 6]),
+    isPro: sampleBoolean(0.5),
+    hasQuietHours: sampleBoolean(0.5),
+    customKp: sampleItem([null, null, 3, 6]),
   };
-  const startTime = Date.parse(pickItem(START_DATES));
+  const startTime = Date.parse(sampleItem(START_DATES));
   const times = sort(
     range(NIGHTS_PER_USER * CHECKS_PER_NIGHT).map(() => startTime + Math.floor(getRandom() * NIGHTS_PER_USER * DAY_MS)),
   );
 
-  let location = pickItem(LOCATIONS);
+  let location = sampleItem(LOCATIONS);
   let services = await createTestServices({}, {location});
   const readWallClock = createWallClock(location.timeZone);
   await saveEntitlement(services, {pro: user.isPro, expiresAt: null});
@@ -54,16 +54,16 @@ async function simulateUser(userIndex, getRandom) {
   let locationChangeCount = 0;
   for (const time of times) {
     kp = clampValue(kp + Math.round(8 * getRandom() - 4) / 3, 0, 9);
-    if (isTrueWithChance(0.2)) {
+    if (sampleBoolean(0.2)) {
       services = restartServices(services);
     }
-    if (isTrueWithChance(0.03)) {
-      location = pickItem(LOCATIONS.filter(other => other !== location));
+    if (sampleBoolean(0.03)) {
+      location = sampleItem(LOCATIONS.filter(other => other !== location));
       locationChangeCount++;
     }
-    const isStale = isTrueWithChance(0.15);
-    const cloudTotal = pickItem([0, 30, 60, 90, null]);
-    const canNotify = isTrueWithChance(0.95);
+    const isStale = sampleBoolean(0.15);
+    const cloudTotal = sampleItem([0, 30, 60, 90, null]);
+    const canNotify = sampleBoolean(0.95);
     services.clock.setTime(time);
     services.devState.updateSettings({notificationPermission: canNotify ? 'granted' : 'denied'});
     const context = await createCheckContext(services, location, {

@@ -2,3 +2,10 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+export const MONTHS_PER_YEAR = 12;
+
+/** Rounds `time` down to a multiple of `stepMs`. */
+export function floorTime(time: number, stepMs: number): number {
+  return Math.floor(time / stepMs) * stepMs;
+}

@@ -15,7 +15,7 @@ import {drawKpForecast} from 'widgets/drawings/kpForecast';
 import {drawLiveConditions} from 'widgets/drawings/liveConditions';
 import type {MessageState} from 'widgets/drawings/message';
 import type {WidgetPayload, WidgetTimeline} from 'widgets/payload';
-import {buildMessageTimeline, buildTimeline} from 'widgets/timeline';
+import {buildMessageTimeline, buildWidgetTimeline} from 'widgets/timeline';
 
 export interface PayloadInput {
   location: NamedLocation;
@@ -57,7 +57,7 @@ export function buildPayload(input: PayloadInput): WidgetPayload {
     CloudCover: drawCloudCover(forecastInput),
   };
   const formatter = createFormatter({...formatterOptions, timeZone: deviceTimeZone});
-  return createPayload(kind => buildTimeline(kind, contents[kind], {time, proExpiresAt, formatter}));
+  return createPayload(kind => buildWidgetTimeline(kind, contents[kind], {time, proExpiresAt, formatter}));
 }
 
 /** Returns the payload in which every widget shows the message of `state`. */

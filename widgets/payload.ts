@@ -1,4 +1,4 @@
-/** What the app hands to the home screen. targets/widget/Payload.swift declares the same fields. */
+/** The data that the app publishes to the widgets. targets/widget/Payload.swift declares the same fields. */
 import type {Paints} from 'theme/widgets';
 import type {WidgetKind} from 'widgets/catalog';
 import type {Drawing, Primitive, WidgetSize} from 'widgets/primitives';

@@ -9,7 +9,7 @@ import {selectFrame} from 'widgets/payload';
 import {updateWidgets} from 'widgets/updateWidgets';
 
 /** What each widget shows in the storm scenario, at 22:41 on 5 October. */
-const EXPECTED = {
+const EXPECTED_BY_KIND = {
   LiveConditions: {text: 'Visible', updatedAt: '22:38', url: DEEP_LINKS.now},
   AuroraOval: {text: 'NOAA', updatedAt: '22:35', url: DEEP_LINKS.map},
   KpForecast: {text: '6.0', updatedAt: '22:41', url: DEEP_LINKS.forecast},
@@ -17,7 +17,7 @@ const EXPECTED = {
 };
 
 describe.each(WIDGET_KINDS.flatMap(kind => ['small', 'medium'].map(size => [kind, size])))('%s, %s', (kind, size) => {
-  const expected = EXPECTED[kind];
+  const expected = EXPECTED_BY_KIND[kind];
   let services;
 
   beforeAll(async () => {

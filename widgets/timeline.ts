@@ -67,7 +67,7 @@ function buildContentTimeline(kind: WidgetKind, content: WidgetContent, options:
 }
 
 /** `content` is null when the widget has no data. */
-export function buildTimeline(
+export function buildWidgetTimeline(
   kind: WidgetKind,
   content: WidgetContent | null,
   options: TimelineOptions,

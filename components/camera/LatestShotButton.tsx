@@ -8,7 +8,7 @@ import type {RootNavigation} from 'routes';
 import {SHOTS_STORE} from 'storage/shots';
 import {PALETTE} from 'theme/colors';
 
-const SIZE = 54;
+const BUTTON_SIZE = 54;
 
 interface LatestShotButtonProps {
   isDisabled?: boolean;
@@ -28,8 +28,8 @@ export function LatestShotButton({isDisabled}: LatestShotButtonProps): ReactNode
       disabled={isDisabled}
       onPress={handlePress}
       style={{
-        width: SIZE,
-        height: SIZE,
+        width: BUTTON_SIZE,
+        height: BUTTON_SIZE,
         alignItems: 'center',
         overflow: 'hidden',
         borderRadius: 14,

@@ -7,7 +7,7 @@ import {describePlan, explainPlan} from 'content/camera';
 import type {CameraCapabilities, CapturePlan} from 'domain/exposure/plan';
 
 /** The button extends this far over the line above it, so both lines are one touch target. */
-const TOUCH_OVERHANG = 28;
+const TOUCH_OUTSET = 28;
 
 interface PlanSummaryProps {
   plan: CapturePlan;
@@ -24,7 +24,7 @@ export function PlanSummary({plan, capabilities}: PlanSummaryProps): ReactNode {
       <ExplanationButton
         explanation={explainPlan(plan, capabilities)}
         caption={mode}
-        style={{marginTop: -TOUCH_OVERHANG, paddingTop: TOUCH_OVERHANG, paddingHorizontal: 12}}
+        style={{marginTop: -TOUCH_OUTSET, paddingTop: TOUCH_OUTSET, paddingHorizontal: 12}}
       />
     </Column>
   );

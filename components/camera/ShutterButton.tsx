@@ -7,8 +7,13 @@ import {SecondaryText} from 'components/text';
 import type {CaptureProgress} from 'tasks/camera/captureControl';
 import {PALETTE} from 'theme/colors';
 
-const SIZE = 76;
-const BUTTON_STYLE = {width: SIZE, height: SIZE, alignItems: 'center', borderRadius: SIZE / 2} as const;
+const BUTTON_SIZE = 76;
+const BUTTON_STYLE = {
+  width: BUTTON_SIZE,
+  height: BUTTON_SIZE,
+  alignItems: 'center',
+  borderRadius: BUTTON_SIZE / 2,
+} as const;
 
 interface ShutterButtonProps {
   progress: CaptureProgress | null;
@@ -26,7 +31,11 @@ export function ShutterButton({progress, isDisabled, onCapture, onCancel}: Shutt
         disabled={isDisabled}
         onPress={onCapture}
         style={[BUTTON_STYLE, {borderWidth: 3, borderColor: PALETTE.text}]}>
-        <Column background="text" radius={SIZE / 2} style={{width: SIZE - 14, height: SIZE - 14}} />
+        <Column
+          background="text"
+          radius={BUTTON_SIZE / 2}
+          style={{width: BUTTON_SIZE - 14, height: BUTTON_SIZE - 14}}
+        />
       </TouchTarget>
     );
   }
@@ -34,7 +43,7 @@ export function ShutterButton({progress, isDisabled, onCapture, onCancel}: Shutt
   if (phase === 'saving') {
     return (
       <Column justify="center" style={BUTTON_STYLE}>
-        <ProgressRing size={SIZE} completedCount={1} totalCount={1} color="accent" />
+        <ProgressRing size={BUTTON_SIZE} completedCount={1} totalCount={1} color="accent" />
         <ActivityIndicator color={PALETTE.accent} />
       </Column>
     );
@@ -43,7 +52,7 @@ export function ShutterButton({progress, isDisabled, onCapture, onCancel}: Shutt
     <TouchTarget onPress={onCancel} style={BUTTON_STYLE}>
       <ProgressRing
         key={phase}
-        size={SIZE}
+        size={BUTTON_SIZE}
         completedCount={completedCount}
         totalCount={totalCount}
         color={phase === 'timer' ? 'warning' : 'accent'}

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
-import {type ChartScale, KP_AXIS_TICKS} from 'components/charts/kpScale';
+import type {ChartScale} from 'components/charts/kpScale';
 
 /** The plot starts this far from the left edge of the Svg. */
 export const KP_AXIS_WIDTH = 18;
+const KP_AXIS_TICKS = [3, 6, 9];
 
 interface KpAxisProps {
   /** Must leave 6 points above Kp 9 for its label. */

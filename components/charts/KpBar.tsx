@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {Rect} from 'react-native-svg';
 
-import {type ChartScale} from 'components/charts/kpScale';
+import type {ChartScale} from 'components/charts/kpScale';
 import {getKpColor, PALETTE} from 'theme/colors';
 
-/** Kp 0 keeps a stub, which tells it apart from a gap. */
+/** Kp 0 keeps a visible bar, which distinguishes it from a gap. */
 const MIN_HEIGHT = 2;
 const OUTLINE_WIDTH = 1;
 

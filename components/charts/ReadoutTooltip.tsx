@@ -6,6 +6,13 @@ import {CaptionText, SecondaryText} from 'components/text';
 import type {Readout} from 'content/readout';
 import {PALETTE} from 'theme/colors';
 
+const styles = StyleSheet.create({
+  overlay: {pointerEvents: 'none'},
+  cursor: {position: 'absolute', top: 0, width: 1},
+  labelRow: {position: 'absolute', left: 0, right: 0, bottom: '100%'},
+  label: {flexShrink: 1, borderWidth: 1, borderColor: PALETTE.divider},
+});
+
 interface ReadoutTooltipProps {
   readout: Readout;
   x: number;
@@ -33,10 +40,3 @@ export function ReadoutTooltip({readout, x, width, cursorHeight}: ReadoutTooltip
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: {pointerEvents: 'none'},
-  cursor: {position: 'absolute', top: 0, width: 1},
-  labelRow: {position: 'absolute', left: 0, right: 0, bottom: '100%'},
-  label: {flexShrink: 1, borderWidth: 1, borderColor: PALETTE.divider},
-});

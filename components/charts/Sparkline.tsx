@@ -7,8 +7,8 @@ import {buildLinePath, splitAtGaps} from 'components/charts/seriesPath';
 import type {ValueSample} from 'domain/series';
 import {type ColorToken, PALETTE} from 'theme/colors';
 
-const WIDTH = 52;
-const HEIGHT = 26;
+const CHART_WIDTH = 52;
+const CHART_HEIGHT = 26;
 const STROKE_WIDTH = 1.6;
 
 interface SparklineProps {
@@ -25,14 +25,14 @@ export function Sparkline({samples, maxStepMs, color}: SparklineProps): ReactNod
   }
   const scaleTime = scaleLinear(
     [samples[0].time, samples[samples.length - 1].time],
-    [STROKE_WIDTH, WIDTH - STROKE_WIDTH],
+    [STROKE_WIDTH, CHART_WIDTH - STROKE_WIDTH],
   );
-  const scaleValue = scaleLinear([minValue, maxValue], [HEIGHT - STROKE_WIDTH, STROKE_WIDTH]);
+  const scaleValue = scaleLinear([minValue, maxValue], [CHART_HEIGHT - STROKE_WIDTH, STROKE_WIDTH]);
   return (
     <Svg
-      width={WIDTH}
-      height={HEIGHT}
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      width={CHART_WIDTH}
+      height={CHART_HEIGHT}
+      viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`}
       preserveAspectRatio="none"
       style={{flexShrink: 1}}>
       <Path

@@ -40,19 +40,19 @@ function queryTooltipValue() {
 
 afterEach(() => jest.useRealTimers());
 
-test('a tap shows the nearest item', async () => {
+it('a tap shows the nearest item', async () => {
   await renderChart();
   await tapChart(230);
   expect(queryTooltipValue()).toHaveTextContent('Kp 4');
 });
 
-test('a drag beyond the edge shows the last item', async () => {
+it('a drag beyond the edge shows the last item', async () => {
   await renderChart();
   await act(() => fireGestureHandler(getByGestureTestId('chart-drag'), [{x: 100}, {x: 900, state: State.END}]));
   expect(queryTooltipValue()).toHaveTextContent('Kp 6');
 });
 
-test('the readout is hidden after its timeout', async () => {
+it('the readout is hidden after its timeout', async () => {
   jest.useFakeTimers();
   await renderChart();
   await tapChart(100);
@@ -60,19 +60,19 @@ test('the readout is hidden after its timeout', async () => {
   expect(queryTooltipValue()).toBeNull();
 });
 
-test('a tap on a chart without items shows nothing', async () => {
+it('a tap on a chart without items shows nothing', async () => {
   await renderChart([]);
   await tapChart(100);
   expect(queryTooltipValue()).toBeNull();
 });
 
-test("a screen reader's first step selects initialIndex", async () => {
+it("a screen reader's first step selects initialIndex", async () => {
   await renderChart();
   await stepChart('increment');
   expect(screen.getByLabelText('Kp rises')).toHaveAccessibilityValue({text: 'Day 2: Kp 4'});
 });
 
-test("a screen reader's steps stop at the first item", async () => {
+it("a screen reader's steps stop at the first item", async () => {
   await renderChart();
   await stepChart('decrement');
   await stepChart('decrement');

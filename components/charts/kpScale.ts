@@ -2,8 +2,6 @@ import {scaleLinear} from 'd3-scale';
 
 import {MAX_KP} from 'domain/kp';
 
-export const KP_AXIS_TICKS = [3, 6, 9];
-
 /** Maps a time or a value to a coordinate. */
 export type ChartScale = (value: number) => number;
 

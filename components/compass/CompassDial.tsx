@@ -15,7 +15,7 @@ const LABEL_SIZE = 36;
 /** The distance of the labels from the center, as a fraction of the dial's size. */
 const LABEL_DISTANCE_FRACTION = 0.285;
 /** The animation filters sensor noise. Turning it off under Reduce Motion would make the dial move more abruptly. */
-const SMOOTHING = {duration: 300, easing: Easing.out(Easing.quad), reduceMotion: ReduceMotion.Never};
+const SMOOTHING_TIMING = {duration: 300, easing: Easing.out(Easing.quad), reduceMotion: ReduceMotion.Never};
 
 interface CompassDialProps extends CompassFaceProps {
   headingStore: HeadingStore;
@@ -30,7 +30,7 @@ export function CompassDial({headingStore, hasSensor, ...faceProps}: CompassDial
   const labelStyle = useAnimatedStyle(() => ({transform: [{rotate: `${heading.get()}deg`}]}));
 
   useEffect(
-    () => headingStore.subscribe(() => heading.set(withTiming(headingStore.heading ?? 0, SMOOTHING))),
+    () => headingStore.subscribe(() => heading.set(withTiming(headingStore.heading ?? 0, SMOOTHING_TIMING))),
     [headingStore, heading],
   );
 

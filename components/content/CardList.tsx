@@ -26,9 +26,8 @@ export function CardList<Item>({items, header, getKey, getSectionTitle, renderRo
 
   function renderItem({item, index}: ListRenderItemInfo<Item>): ReactElement {
     const title = getSectionTitle(item);
-    const [isFirst, isLast] = [items[index - 1], items[index + 1]].map(
-      neighbor => neighbor === undefined || getSectionTitle(neighbor) !== title,
-    );
+    const isFirst = index === 0 || getSectionTitle(items[index - 1]) !== title;
+    const isLast = index >= items.length - 1 || getSectionTitle(items[index + 1]) !== title;
     return (
       <Column>
         {isFirst && (

@@ -6,7 +6,7 @@ import {Column, Icon, type IconName} from 'components/core';
 import {type ColorToken, PALETTE} from 'theme/colors';
 import {SKY_COLORS} from 'theme/sky';
 
-const SIZE = 120;
+const ILLUSTRATION_SIZE = 120;
 const STARS = [
   {cx: 24, cy: 42, r: 1.1},
   {cx: 41, cy: 19, r: 0.8},
@@ -26,8 +26,8 @@ export function Illustration({icon, color = 'accent'}: IllustrationProps): React
   const glowId = useId();
   const clipId = useId();
   return (
-    <Column aria-hidden align="center" style={{width: SIZE, height: SIZE, paddingTop: 31}}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+    <Column aria-hidden align="center" style={{width: ILLUSTRATION_SIZE, height: ILLUSTRATION_SIZE, paddingTop: 31}}>
+      <Svg width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={glowId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0.25} stopColor={PALETTE[color]} stopOpacity={0} />

@@ -14,7 +14,7 @@ interface NoticeProps {
   action?: TextButtonProps;
 }
 
-/** A one-line card about a condition that limits the screen, with its remedy. */
+/** A one-line card about a condition that limits the screen, with an action that resolves it. */
 export function Notice({icon, iconColor = 'warning', message, action}: NoticeProps): ReactNode {
   const hasLargeText = useHasLargeText();
   const button = action && <TextButton {...action} />;

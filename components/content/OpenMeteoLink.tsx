@@ -7,7 +7,7 @@ import {MIN_TOUCH_SIZE} from 'theme/layout';
 import {TEXT_VARIANTS} from 'theme/typography';
 
 /** The touch target extends beyond the line of text without adding height. */
-const TOUCH_OVERHANG = (MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight) / 2;
+const TOUCH_OUTSET = (MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight) / 2;
 
 /** Open-Meteo's terms require this link beside every display of cloud data. */
 export function OpenMeteoLink(): ReactNode {
@@ -22,7 +22,7 @@ export function OpenMeteoLink(): ReactNode {
       role="link"
       aria-label="Weather data by Open-Meteo.com"
       onPress={handlePress}
-      style={{paddingVertical: TOUCH_OVERHANG, marginVertical: -TOUCH_OVERHANG}}>
+      style={{paddingVertical: TOUCH_OUTSET, marginVertical: -TOUCH_OUTSET}}>
       <CaptionText color="text.link">Open-Meteo.com</CaptionText>
     </TouchTarget>
   );

@@ -17,13 +17,14 @@ import {describeForecastHour, formatNightTick, summarizeForecastChart} from 'con
 import type {Readout} from 'content/readout';
 import {computeForecastTimeline} from 'domain/forecastTimeline';
 import type {NightOutlook} from 'domain/outlook';
+import {getMidpoint} from 'domain/series';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 import {PALETTE} from 'theme/colors';
 import {HOUR_MS} from 'utils/duration';
 
-const HEIGHT = 212;
-const PLOT = {top: 16, bottom: 190};
+const CHART_HEIGHT = 212;
+const PLOT_BOUNDS = {top: 16, bottom: 190};
 const CLOUD_ROW = {y: 170, height: 15};
 const CLOUD_HIGHLIGHT_BOUNDS = {
   top: CLOUD_ROW.y - 5,
@@ -34,7 +35,7 @@ const CLOUD_HIGHLIGHT_BOUNDS = {
 };
 
 // The room above Kp 9 holds the label of a G5 bar.
-const scaleKp = createKpScale(PLOT.top + 14, CLOUD_ROW.y - 10);
+const scaleKp = createKpScale(PLOT_BOUNDS.top + 14, CLOUD_ROW.y - 10);
 
 interface ForecastChartProps {
   width: number;
@@ -44,10 +45,10 @@ interface ForecastChartProps {
 }
 
 function createNightTicks(nights: NightOutlook[], scaleTime: ChartScale): TimeTick[] {
-  return nights.map((night, index) => {
-    const {start, end} = night.darkness ?? night;
-    return {x: scaleTime((start + end) / 2), label: formatNightTick(night, index)};
-  });
+  return nights.map((night, index) => ({
+    x: scaleTime(getMidpoint(night.darkness ?? night)),
+    label: formatNightTick(night, index),
+  }));
 }
 
 /** Kp above the cloud strip, on one time axis. */
@@ -75,10 +76,10 @@ export function ForecastChart({width, nights, isStale, isCloudHighlighted}: Fore
       describeItem={describeHour}
       initialIndex={Math.floor((time - span.start) / HOUR_MS)}
       width={width}
-      cursorHeight={PLOT.bottom}
+      cursorHeight={PLOT_BOUNDS.bottom}
       testID="forecast-chart">
-      <Svg width={width} height={HEIGHT}>
-        <DarkShading {...PLOT} intervals={timeline.darkIntervals} scaleTime={scaleTime} />
+      <Svg width={width} height={CHART_HEIGHT}>
+        <DarkShading {...PLOT_BOUNDS} intervals={timeline.darkIntervals} scaleTime={scaleTime} />
         <KpAxis scaleKp={scaleKp} />
         <KpPlot
           timeline={timeline}
@@ -89,8 +90,8 @@ export function ForecastChart({width, nights, isStale, isCloudHighlighted}: Fore
           isStale={isStale}
         />
         <CloudStrip {...CLOUD_ROW} timeline={timeline} scaleTime={scaleTime} />
-        <NowMarker {...PLOT} x={scaleTime(time)} />
-        <ChartLabel x={scaleTime(time)} y={PLOT.top - 6} anchor="middle" color="text">
+        <NowMarker {...PLOT_BOUNDS} x={scaleTime(time)} />
+        <ChartLabel x={scaleTime(time)} y={PLOT_BOUNDS.top - 6} anchor="middle" color="text">
           Now
         </ChartLabel>
         {liveKp && (
@@ -103,7 +104,7 @@ export function ForecastChart({width, nights, isStale, isCloudHighlighted}: Fore
             strokeWidth={1.5}
           />
         )}
-        <TimeAxis ticks={createNightTicks(nights, scaleTime)} y={HEIGHT - 5} width={width} />
+        <TimeAxis ticks={createNightTicks(nights, scaleTime)} y={CHART_HEIGHT - 5} width={width} />
       </Svg>
       {isCloudHighlighted && <SectionHighlight section="cloud" bounds={CLOUD_HIGHLIGHT_BOUNDS} />}
     </TouchReadout>

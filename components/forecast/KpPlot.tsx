@@ -4,10 +4,10 @@ import {Line} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
 import {KpBar} from 'components/charts/KpBar';
-import {type ChartScale} from 'components/charts/kpScale';
+import type {ChartScale} from 'components/charts/kpScale';
 import type {ForecastTimeline, KpInterval} from 'domain/forecastTimeline';
-import {computeGLevel, convertToThirds} from 'domain/kp';
-import {findRuns} from 'domain/series';
+import {computeGLevel, roundToNearestThird} from 'domain/kp';
+import {findRuns, getMidpoint} from 'domain/series';
 import {getKpColor, PALETTE} from 'theme/colors';
 
 const BAR_GAP = 2;
@@ -62,7 +62,7 @@ export function KpPlot({
     if (kp === null || computeGLevel(kp) === 0) {
       return null;
     }
-    const x = Math.max(scaleTime((start + end) / 2), scaleTime(time) + MIN_LABEL_OFFSET);
+    const x = Math.max(scaleTime(getMidpoint({start, end})), scaleTime(time) + MIN_LABEL_OFFSET);
     return (
       <ChartLabel
         x={x}
@@ -76,7 +76,7 @@ export function KpPlot({
   }
 
   function renderThreshold(thresholdKp: number): ReactNode {
-    const y = scaleKp(convertToThirds(thresholdKp) / 3);
+    const y = scaleKp(roundToNearestThird(thresholdKp));
     return (
       <Line
         testID="visible-kp-line"

@@ -15,6 +15,10 @@ const FADE_ANIMATION: CSSAnimationProperties = {
   animationFillMode: 'forwards',
 };
 
+const styles = StyleSheet.create({
+  outline: {position: 'absolute', borderWidth: 1.5, borderColor: PALETTE.accent, pointerEvents: 'none'},
+});
+
 interface SectionHighlightProps {
   section: ForecastSection;
   /** Relative to the parent view. The default outlines a card. */
@@ -31,7 +35,3 @@ export function SectionHighlight({section, bounds = CARD_BOUNDS}: SectionHighlig
     />
   );
 }
-
-const styles = StyleSheet.create({
-  outline: {position: 'absolute', borderWidth: 1.5, borderColor: PALETTE.accent, pointerEvents: 'none'},
-});

@@ -11,7 +11,7 @@ import type {WindSegment, WindTransit} from 'domain/windTransit';
 import {CHART_COLORS} from 'theme/charts';
 import {PALETTE} from 'theme/colors';
 
-const HEIGHT = 52;
+const CHART_HEIGHT = 52;
 const CENTER_Y = 15;
 const LABEL_Y = 48;
 const BODY_RADIUS = 14;
@@ -77,7 +77,7 @@ export function WindTransitChart({width, transit, formatter, isStale}: WindTrans
       width={width}
       cursorHeight={2 * CENTER_Y}
       testID="wind-chart">
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         <Circle cx={BODY_RADIUS} cy={CENTER_Y} r={BODY_RADIUS} fill={PALETTE[CHART_COLORS.sun]} />
         <ChartLabel x={BODY_RADIUS} y={LABEL_Y} anchor="middle">
           Sun

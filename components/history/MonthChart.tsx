@@ -11,10 +11,10 @@ import {TouchReadout} from 'components/charts/TouchReadout';
 import {composeDayReadout, describeMonthPeak, formatMonth} from 'content/history';
 import type {Readout} from 'content/readout';
 import {type CalendarMonth, type DailyKp, getMonthDate} from 'domain/history/calendar';
-import {convertToThirds} from 'domain/kp';
+import {roundToNearestThird} from 'domain/kp';
 import {PALETTE} from 'theme/colors';
 
-const HEIGHT = 146;
+const CHART_HEIGHT = 146;
 const PLOT_BOTTOM = 126;
 const LABELED_DAYS = [1, 11, 21];
 
@@ -67,14 +67,14 @@ export function MonthChart({month, dailyKp, visibleKp, width}: MonthChartProps):
       describeItem={describeDay}
       width={width}
       cursorHeight={PLOT_BOTTOM}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         <KpAxis scaleKp={scaleKp} />
         <Line x1={KP_AXIS_WIDTH} x2={width} y1={PLOT_BOTTOM + 0.5} y2={PLOT_BOTTOM + 0.5} stroke={PALETTE.divider} />
         {days.map(renderBar)}
         {visibleKp !== null && (
-          <VisibleKpLine x1={KP_AXIS_WIDTH} x2={width} y={scaleKp(convertToThirds(visibleKp) / 3)} />
+          <VisibleKpLine x1={KP_AXIS_WIDTH} x2={width} y={scaleKp(roundToNearestThird(visibleKp))} />
         )}
-        <TimeAxis ticks={ticks} y={HEIGHT - 3} width={width} />
+        <TimeAxis ticks={ticks} y={CHART_HEIGHT - 3} width={width} />
       </Svg>
     </TouchReadout>
   );

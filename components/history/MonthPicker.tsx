@@ -6,8 +6,9 @@ import {Icon, Row, TouchTarget} from 'components/core';
 import {OptionGrid} from 'components/history/OptionGrid';
 import {BodyText} from 'components/text';
 import {formatMonth} from 'content/history';
-import {type CalendarMonth, FIRST_MONTH, isMonthBefore, MONTHS_PER_YEAR} from 'domain/history/calendar';
+import {type CalendarMonth, FIRST_MONTH, isMonthBefore} from 'domain/history/calendar';
 import {useDisclosure} from 'hooks/useDisclosure';
+import {MONTHS_PER_YEAR} from 'utils/duration';
 
 const YEARS_PER_DECADE = 10;
 const MONTH_OPTIONS = range(MONTHS_PER_YEAR).map(monthIndex => ({

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {Badge} from 'components/content/Badge';
 import {Column, Icon, Row, TouchTarget} from 'components/core';
 import {BodyText, SecondaryText} from 'components/text';
-import {describeStormEvent, describeStormLevel, describeStormPeak} from 'content/history';
+import {composeStormTitle, describeStormEvent, describeStormPeak} from 'content/history';
 import type {TimelineEntry} from 'domain/history/storms';
 import {computeGLevel} from 'domain/kp';
 import {useOpenUrl} from 'hooks/useOpenUrl';
@@ -29,7 +29,7 @@ export function StormRow({entry}: StormRowProps): ReactNode {
     <Column paddingVertical={11}>
       <Row gap={10}>
         <Column flex={1}>
-          <BodyText weight="bold">{describeStormLevel(peakKp)}</BodyText>
+          <BodyText weight="bold">{composeStormTitle(peakKp)}</BodyText>
           <SecondaryText>{describeStormPeak(entry)}</SecondaryText>
         </Column>
         {linkUrl ? <Icon name="open-outline" color="text.muted" /> : null}

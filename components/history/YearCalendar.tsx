@@ -8,9 +8,10 @@ import {createStepActionProps} from 'components/core';
 import {buildCalendarPaths, CALENDAR_ROW_HEIGHT} from 'components/history/calendarPaths';
 import {formatCount} from 'content/format';
 import {formatMonth} from 'content/history';
-import {type CalendarMonth, countDaysAtKp, type DailyKp, MONTHS_PER_YEAR} from 'domain/history/calendar';
+import {type CalendarMonth, countDaysAtKp, type DailyKp} from 'domain/history/calendar';
 import {STORM_KP} from 'domain/kp';
 import {PALETTE} from 'theme/colors';
+import {MONTHS_PER_YEAR} from 'utils/duration';
 import {clampValue} from 'utils/math';
 
 /** The selection frame extends this far beyond its row. */

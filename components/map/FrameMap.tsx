@@ -5,7 +5,7 @@ import {type LayoutChangeEvent, StyleSheet, useWindowDimensions, View} from 'rea
 import {PolarMap} from 'components/map/PolarMap';
 import type {OvalBands} from 'domain/map/bands';
 import {FrameCache, getOvalKey} from 'domain/map/frameCache';
-import type {Frame} from 'domain/map/frames';
+import type {OvalFrame} from 'domain/map/frames';
 import type {Hemisphere} from 'domain/map/projection';
 import type {MapInsets} from 'domain/map/viewport';
 import {useConditions} from 'hooks/useConditions';
@@ -13,7 +13,7 @@ import type {MapDisplay} from 'hooks/useMapDisplay';
 import {useServices} from 'hooks/useServices';
 
 interface FrameMapProps {
-  frame: Frame;
+  frame: OvalFrame;
   display: MapDisplay;
   insets: MapInsets;
   isStale: boolean;

@@ -10,8 +10,8 @@ import {PlayerCard} from 'components/map/PlayerCard';
 import {PlayerPlaceholder} from 'components/map/PlayerPlaceholder';
 import {LIVE_FRAME_INDEX} from 'domain/map/timeline';
 import type {FeedStatus} from 'hooks/useFeedStatus';
-import {useFrame} from 'hooks/useFrame';
 import {useMapDisplay} from 'hooks/useMapDisplay';
+import {useOvalFrame} from 'hooks/useOvalFrame';
 import {useOvalPlayer} from 'hooks/useOvalPlayer';
 import {GAP, MIN_TOUCH_SIZE, SCREEN_MARGIN} from 'theme/layout';
 
@@ -32,7 +32,7 @@ interface MapPanelProps {
 export function MapPanel({status, topInset}: MapPanelProps): ReactNode {
   const display = useMapDisplay();
   const player = useOvalPlayer();
-  const frame = useFrame(player.frameIndex);
+  const frame = useOvalFrame(player.frameIndex);
   const [cardHeight, setCardHeight] = useState(DEFAULT_CARD_HEIGHT);
   // A southern pin lies above its oval, where the controls would cover it.
   const mapTop = topInset + (display.hemisphere === 'south' ? MIN_TOUCH_SIZE : 0);

@@ -14,7 +14,7 @@ import {clampValue} from 'utils/math';
 
 const VIEW_RANGE_METERS = VIEW_RANGE * KM_PER_DEGREE * 1000;
 /** The region's center lies poleward of the pin, where the oval is, and its edge stays below 85°. */
-const REGION = {latSpan: 28, lonSpan: 44, polewardShift: 4, maxCenterLat: 68};
+const REGION_DEGREES = {latSpan: 28, lonSpan: 44, polewardShift: 4, maxCenterLat: 68};
 const PIN_SIZE = 18;
 
 const styles = StyleSheet.create({
@@ -30,10 +30,14 @@ const styles = StyleSheet.create({
 
 function createRegion({lat, lon}: Coordinates): Region {
   return {
-    latitude: clampValue(lat + Math.sign(lat) * REGION.polewardShift, -REGION.maxCenterLat, REGION.maxCenterLat),
+    latitude: clampValue(
+      lat + Math.sign(lat) * REGION_DEGREES.polewardShift,
+      -REGION_DEGREES.maxCenterLat,
+      REGION_DEGREES.maxCenterLat,
+    ),
     longitude: lon,
-    latitudeDelta: REGION.latSpan,
-    longitudeDelta: REGION.lonSpan,
+    latitudeDelta: REGION_DEGREES.latSpan,
+    longitudeDelta: REGION_DEGREES.lonSpan,
   };
 }
 

@@ -10,7 +10,7 @@ import {MapLegend} from 'components/map/MapLegend';
 import {Scrubber} from 'components/map/Scrubber';
 import {HeadingText, SecondaryText} from 'components/text';
 import {describeFrame} from 'content/map';
-import type {Frame} from 'domain/map/frames';
+import type {OvalFrame} from 'domain/map/frames';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 import type {OvalPlayer} from 'hooks/useOvalPlayer';
@@ -20,7 +20,7 @@ import {MIN_TOUCH_SIZE} from 'theme/layout';
 
 interface PlayerCardProps {
   player: OvalPlayer;
-  frame: Frame;
+  frame: OvalFrame;
   isStale: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
 }

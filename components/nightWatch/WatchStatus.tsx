@@ -28,7 +28,7 @@ export function WatchStatus(): ReactNode {
   const lastCheckText = lastCheck ? ` · last ${formatRecentTime(lastCheck.ranAt)}` : '';
   return (
     <Column gap={GAP}>
-      {notices.map(({blocker, message, remedy}) => (
+      {notices.map(({blocker, message, action}) => (
         <Row
           key={blocker}
           gap={GAP}
@@ -37,9 +37,9 @@ export function WatchStatus(): ReactNode {
           paddingVertical={8}
           style={{borderWidth: 1, borderColor: NIGHT_WATCH_COLORS.mutedText}}>
           <SecondaryText style={[RED_TEXT.primary, {flex: 1}]}>{message}</SecondaryText>
-          <TouchTarget onPress={remedy.onPress}>
+          <TouchTarget onPress={action.onPress}>
             <SecondaryText weight="bold" isCompact style={[RED_TEXT.primary, {textDecorationLine: 'underline'}]}>
-              {remedy.label}
+              {action.label}
             </SecondaryText>
           </TouchTarget>
         </Row>

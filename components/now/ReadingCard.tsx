@@ -14,6 +14,8 @@ import type {ForecastSection, RootNavigation} from 'routes';
 import {PALETTE} from 'theme/colors';
 import {CARD_PADDING, CARD_RADIUS} from 'theme/layout';
 
+const styles = StyleSheet.create({inert: {pointerEvents: 'none'}, passThrough: {pointerEvents: 'box-none'}});
+
 interface ReadingCardProps {
   label: string;
   /** What a screen reader says in place of `children`. */
@@ -42,7 +44,7 @@ export function ReadingCard({
   const navigation = useNavigation<RootNavigation>();
   const {time} = useConditions().conditions;
   const age = reading ? formatAge(reading.updatedAt, time) : '';
-  const spokenAge = reading ? ` Age: ${age}${isStale ? ', out of date' : ''}.` : '';
+  const ageLabel = reading ? ` Age: ${age}${isStale ? ', out of date' : ''}.` : '';
 
   function handlePress(): void {
     navigation.navigate('forecast', {section});
@@ -57,7 +59,7 @@ export function ReadingCard({
       paddingHorizontal={CARD_PADDING}
       style={{flexGrow: 1, paddingBottom: 14}}>
       <TouchTarget
-        aria-label={`${label}: ${summary}.${spokenAge}`}
+        aria-label={`${label}: ${summary}.${ageLabel}`}
         onPress={handlePress}
         style={[StyleSheet.absoluteFill, {backgroundColor: PALETTE.surface, borderRadius: CARD_RADIUS}]}
       />
@@ -74,5 +76,3 @@ export function ReadingCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({inert: {pointerEvents: 'none'}, passThrough: {pointerEvents: 'box-none'}});

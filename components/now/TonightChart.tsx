@@ -12,7 +12,7 @@ import type {Verdict} from 'domain/verdict';
 import {type ColorToken, PALETTE, VERDICT_COLORS} from 'theme/colors';
 
 const LABEL_WIDTH = 44;
-const HEIGHT = 110;
+const CHART_HEIGHT = 110;
 const BAR_GAP = 4;
 const ROW_Y = {auroraBase: 50, cloud: 58, moon: 81, axis: 106};
 const CLOUD_HEIGHT = 12;
@@ -20,7 +20,7 @@ const MOON_HEIGHT = 4;
 const PAST_OPACITY = 0.4;
 const MIN_TICK_SPACING = 44;
 
-/** Each verdict has its own range of bar heights, so that height and color tell the same story. */
+/** Each verdict has its own range of bar heights, so that height and color never contradict each other. */
 const BAR_HEIGHT_SCALES: Record<Verdict, (viewProbability: number) => number> = {
   None: scaleLinear([0, 7], [4, 11]).clamp(true),
   Possible: scaleLinear([3, 10], [14, 21]).clamp(true),
@@ -90,7 +90,7 @@ export function TonightChart({width, hours, time, formatter, isStale}: TonightCh
   }
 
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg width={width} height={CHART_HEIGHT}>
       <ChartLabel x={0} y={ROW_Y.auroraBase - 3}>
         Aurora
       </ChartLabel>

@@ -26,7 +26,7 @@ export function LocationAccessStep({navigation}: OnboardingScreenProps<'location
       verdict="Possible"
       title={'Where is\nyour sky?'}
       message="The same storm can be overhead in one town and out of sight in the next, so the answer depends on where you are."
-      assurance={{
+      footnote={{
         icon: 'lock-closed-outline',
         text: 'Your exact position stays on your phone. The cloud forecast gets only a rough area.',
       }}>

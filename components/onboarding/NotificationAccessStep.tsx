@@ -24,7 +24,7 @@ export function NotificationAccessStep(): ReactNode {
       verdict="Overhead"
       title={'Sleep until\nit is worth it'}
       message="Get one alert when the aurora is visible from where you are, and another when it is overhead."
-      assurance={{icon: 'cloudy-night-outline', text: 'You are not woken when the sky is overcast.'}}>
+      footnote={{icon: 'cloudy-night-outline', text: 'You are not woken when the sky is overcast.'}}>
       <ActionButton label="Turn on alerts" icon="notifications" onPress={handleAllow} />
       <ActionButton label="Not now" variant="plain" onPress={handleFinish} />
     </OnboardingStep>

@@ -17,12 +17,12 @@ interface OnboardingStepProps {
   verdict: Verdict;
   title: string;
   message: string;
-  assurance: {icon: IconName; text: string};
+  footnote: {icon: IconName; text: string};
   /** The step's buttons. */
   children: ReactNode;
 }
 
-export function OnboardingStep({verdict, title, message, assurance, children}: OnboardingStepProps): ReactNode {
+export function OnboardingStep({verdict, title, message, footnote, children}: OnboardingStepProps): ReactNode {
   const {height, fontScale} = useWindowDimensions();
   const skyHeight = Math.max(MIN_SKY_HEIGHT, height - CONTENT_HEIGHT * fontScale);
   return (
@@ -31,8 +31,8 @@ export function OnboardingStep({verdict, title, message, assurance, children}: O
       <DisplayText role="heading">{title}</DisplayText>
       <BodyText color="text.muted">{message}</BodyText>
       <Row gap={8}>
-        <Icon name={assurance.icon} color="accent" />
-        <SecondaryText color="text">{assurance.text}</SecondaryText>
+        <Icon name={footnote.icon} color="accent" />
+        <SecondaryText color="text">{footnote.text}</SecondaryText>
       </Row>
       <Column justify="flex-end" gap={4} style={{flexGrow: 1, paddingTop: 8}}>
         {children}

@@ -14,7 +14,7 @@ export function WelcomeStep({navigation}: OnboardingScreenProps<'welcome'>): Rea
       verdict="Visible"
       title={'Know when\nto look up'}
       message="Aurora Alert watches the solar wind, the clouds and the dark for your sky, and tells you which way to face."
-      assurance={{icon: 'shield-checkmark-outline', text: 'No account, no ads, no tracking'}}>
+      footnote={{icon: 'shield-checkmark-outline', text: 'No account, no ads, no tracking'}}>
       <ActionButton label="Get started" onPress={handleStart} />
     </OnboardingStep>
   );

@@ -12,7 +12,7 @@ import {useAlertCheck} from 'hooks/useAlertCheck';
 import {useFormatter} from 'hooks/useFormatter';
 import {CHECK_HISTORY_STORE, MAX_LOG_ENTRY_COUNT} from 'storage/alertLog';
 
-const HEADER = (
+const LIST_HEADER = (
   <SecondaryText>
     {`The app asks for a check every ${NORMAL_INTERVAL_MINUTES} minutes, and your phone decides when it runs. The last ${MAX_LOG_ENTRY_COUNT} are kept.`}
   </SecondaryText>
@@ -44,7 +44,7 @@ export function CheckHistoryScreen(): ReactNode {
     <Screen title="Check history">
       <LogList
         store={CHECK_HISTORY_STORE}
-        header={HEADER}
+        header={LIST_HEADER}
         getTime={getRecordTime}
         renderRow={renderRecord}
         emptyState={{

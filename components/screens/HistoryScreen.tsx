@@ -15,7 +15,7 @@ import {CaptionText} from 'components/text';
 import {describeArchiveEnd, SAMPLE_ARCHIVE_NOTICE} from 'content/history';
 import {type CalendarMonth, clampMonth, getUtcMonth, summarizeYear} from 'domain/history/calendar';
 import {getUtcDate} from 'domain/history/kpArchive';
-import {buildTimeline, findRecordStorms} from 'domain/history/storms';
+import {buildStormTimeline, findRecordStorms} from 'domain/history/storms';
 import {useConditions} from 'hooks/useConditions';
 import {useFeedStatus} from 'hooks/useFeedStatus';
 import {useKpArchive} from 'hooks/useKpArchive';
@@ -87,7 +87,7 @@ export function HistoryScreen(): ReactNode {
         />
         <StormTimeline
           year={month.year}
-          entries={buildTimeline(archive, month, events)}
+          entries={buildStormTimeline(archive, month, events)}
           hasMeasuredDays={dailyKp.some(kp => kp !== null)}
           status={eventsStatus}
         />

@@ -7,7 +7,7 @@ import {Sheet} from 'components/content/Sheet';
 import {SecondaryText} from 'components/text';
 import {loadLicenseCatalog, type PackageNotice} from 'content/licenses';
 
-const HEADER = (
+const LIST_HEADER = (
   <SecondaryText>Aurora Alert is built on the work of these projects. Tap one to read its licence.</SecondaryText>
 );
 
@@ -38,7 +38,7 @@ export function LicensesScreen(): ReactNode {
     <Screen title="Open-source licences">
       <CardList
         items={notices}
-        header={HEADER}
+        header={LIST_HEADER}
         getKey={getNoticeKey}
         getSectionTitle={getNoticeLicense}
         renderRow={renderNotice}

@@ -35,14 +35,14 @@ export function AlertStatusCard(): ReactNode {
         </Column>
         <TextButton label="Test" onPress={sendTestAlert} />
       </Row>
-      {notices.map(({blocker, message, remedy}) => (
+      {notices.map(({blocker, message, action}) => (
         <Fragment key={blocker}>
           <Separator />
           <Row gap={GAP} paddingVertical={8}>
             <Column flex={1}>
               <SecondaryText color="text">{message}</SecondaryText>
             </Column>
-            <TextButton {...remedy} />
+            <TextButton {...action} />
           </Row>
         </Fragment>
       ))}

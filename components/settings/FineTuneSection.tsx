@@ -13,8 +13,8 @@ import type {SettingsControl} from 'hooks/useSettingsForm';
 import {useStore} from 'hooks/useStore';
 import {ENTITLEMENT_STORE} from 'storage/entitlement';
 
-const TITLE = 'Fine-tune';
-const LAPSE_NOTE = 'Pro has ended, so these are off. Your choices are kept and return when you renew.';
+const SECTION_TITLE = 'Fine-tune';
+const EXPIRY_NOTE = 'Pro has ended, so these are off. Your choices are kept and return when you renew.';
 
 interface FineTuneSectionProps {
   control: SettingsControl;
@@ -28,7 +28,7 @@ export function FineTuneSection({control}: FineTuneSectionProps): ReactNode {
 
   if (isPro) {
     return (
-      <ListSection title={TITLE}>
+      <ListSection title={SECTION_TITLE}>
         <ThresholdFields control={control} visibleKp={visibleKp} />
         <SwitchField control={control} name="stormMode" {...STORM_MODE_TEXT} />
         <QuietHoursFields control={control} />
@@ -37,7 +37,7 @@ export function FineTuneSection({control}: FineTuneSectionProps): ReactNode {
   }
   const thresholdText = {title: 'Threshold', subtitle: describeAutomaticThreshold(visibleKp)};
   return (
-    <ListSection title={TITLE} footer={expiresAt === null ? undefined : LAPSE_NOTE}>
+    <ListSection title={SECTION_TITLE} footer={expiresAt === null ? undefined : EXPIRY_NOTE}>
       {[thresholdText, STORM_MODE_TEXT, QUIET_HOURS_TEXT].map(text => (
         <LinkRow key={text.title} screen="paywall" {...text} accessory={<Badge label="Pro" color="pro" />} />
       ))}

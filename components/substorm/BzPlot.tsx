@@ -24,7 +24,7 @@ interface BzPlotProps {
   isStale: boolean;
 }
 
-/** Bz as bars from a zero line: south hangs below it. */
+/** Bz as bars from a zero line. Southward Bz extends below it. */
 export function BzPlot({timeline: {span, bins, bzSamples}, scaleTime, top, bottom, isStale}: BzPlotProps): ReactNode {
   const [minBz = 0, maxBz = 0] = extent(bzSamples, sample => sample.value);
   const scaleBz = scaleLinear([Math.min(minBz, GROWTH_BZ_NT), Math.max(maxBz, -GROWTH_BZ_NT)], [bottom, top]);

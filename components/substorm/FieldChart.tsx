@@ -13,11 +13,11 @@ import type {Formatter} from 'content/format';
 import {describeFieldBin, summarizeFieldChart} from 'content/magnetometer';
 import type {Readout} from 'content/readout';
 import {isFresh} from 'domain/freshness';
-import type {Interval, ValueSample} from 'domain/series';
+import {getMidpoint, type Interval, type ValueSample} from 'domain/series';
 import type {FieldBin, SubstormTimeline} from 'domain/substormTimeline';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 
-const HEIGHT = 208;
+const CHART_HEIGHT = 208;
 const HP_ROW = {top: 6, bottom: 104};
 const BZ_ROW = {top: 126, bottom: 182};
 /** The room right of the plots for the newest values. */
@@ -54,8 +54,8 @@ export function FieldChart({width, timeline, baselineHp, formatter, isOffline}: 
     return isOffline || !isFresh(samples.at(-1)?.time ?? span.start, span.end);
   }
 
-  function getBinX({start, end}: FieldBin): number {
-    return scaleTime((start + end) / 2);
+  function getBinX(bin: FieldBin): number {
+    return scaleTime(getMidpoint(bin));
   }
 
   function describeBin(bin: FieldBin): Readout {
@@ -72,13 +72,13 @@ export function FieldChart({width, timeline, baselineHp, formatter, isOffline}: 
       width={width}
       cursorHeight={BZ_ROW.bottom}
       testID="field-chart">
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         <HpPlot {...HP_ROW} timeline={timeline} scaleTime={scaleTime} isStale={isStale(hpSamples)} />
         <ChartLabel x={0} y={BZ_ROW.top - 4}>
           Bz
         </ChartLabel>
         <BzPlot {...BZ_ROW} timeline={timeline} scaleTime={scaleTime} isStale={isStale(bzSamples)} />
-        <TimeAxis ticks={createTicks(span, scaleTime, formatter)} y={HEIGHT - 4} width={width} />
+        <TimeAxis ticks={createTicks(span, scaleTime, formatter)} y={CHART_HEIGHT - 4} width={width} />
       </Svg>
     </TouchReadout>
   );

@@ -20,12 +20,12 @@ export function PressureCard({isOffline}: PressureCardProps): ReactNode {
   const {level, note, color} = describePressure(pressureNpa);
   const isStale = isOffline || pressure === null || pressure.isStale;
   const textColor = isStale ? 'text.stale' : 'text';
-  const spokenValue = pressure ? `${formatNumber(pressureNpa, 1)} nanopascals${isStale ? ', out of date' : ''}. ` : '';
+  const valueLabel = pressure ? `${formatNumber(pressureNpa, 1)} nanopascals${isStale ? ', out of date' : ''}. ` : '';
   return (
     <Card
       accessible
       role="img"
-      aria-label={`Solar wind pressure: ${spokenValue}${level}. ${note}.`}
+      aria-label={`Solar wind pressure: ${valueLabel}${level}. ${note}.`}
       gap={18}
       style={!hasLargeText && {flexDirection: 'row', alignItems: 'center'}}>
       <PressureDial pressureNpa={pressureNpa} color={isStale ? 'text.stale' : color} valueColor={textColor} />

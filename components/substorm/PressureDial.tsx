@@ -11,9 +11,9 @@ import {formatNumber} from 'content/format';
 import {RADIANS_PER_DEGREE} from 'domain/sphere';
 import {type ColorToken, PALETTE} from 'theme/colors';
 
-const DIAMETER = 132;
+const DIAL_DIAMETER = 132;
 const VISIBLE_HEIGHT = 98;
-const RADIUS = 58;
+const ARC_RADIUS = 58;
 const STROKE_WIDTH = 12;
 const SWEEP_DEGREES = 220;
 const HALF_SWEEP_DEGREES = SWEEP_DEGREES / 2;
@@ -24,6 +24,11 @@ const ANIMATION_MS = 800;
 
 /** The square root spreads out the usual range of 1 to 4 nPa. */
 const getFillDegrees = scaleSqrt([0, MAX_PRESSURE_NPA], [0, SWEEP_DEGREES]).clamp(true);
+
+const styles = StyleSheet.create({
+  dial: {width: DIAL_DIAMETER, height: VISIBLE_HEIGHT, overflow: 'hidden'},
+  layer: {position: 'absolute', top: 0, left: 0, width: DIAL_DIAMETER, height: DIAL_DIAMETER},
+});
 
 interface DialArcProps {
   /** Degrees clockwise from the dial's zero. */
@@ -47,16 +52,16 @@ interface PressureDialProps {
 }
 
 function formatArcPoint(degrees: number): string {
-  return pointRadial((degrees - HALF_SWEEP_DEGREES) * RADIANS_PER_DEGREE, RADIUS).join(' ');
+  return pointRadial((degrees - HALF_SWEEP_DEGREES) * RADIANS_PER_DEGREE, ARC_RADIUS).join(' ');
 }
 
 function DialArc({start, end, color, isMask = false}: DialArcProps): ReactNode {
   const largeArcFlag = end - start > 180 ? 1 : 0;
   return (
-    <Svg width={DIAMETER} height={DIAMETER} style={styles.layer}>
+    <Svg width={DIAL_DIAMETER} height={DIAL_DIAMETER} style={styles.layer}>
       <Path
-        d={`M${formatArcPoint(start)}A${RADIUS} ${RADIUS} 0 ${largeArcFlag} 1 ${formatArcPoint(end)}`}
-        transform={`translate(${DIAMETER / 2} ${DIAMETER / 2})`}
+        d={`M${formatArcPoint(start)}A${ARC_RADIUS} ${ARC_RADIUS} 0 ${largeArcFlag} 1 ${formatArcPoint(end)}`}
+        transform={`translate(${DIAL_DIAMETER / 2} ${DIAL_DIAMETER / 2})`}
         fill="none"
         stroke={PALETTE[color]}
         strokeWidth={isMask ? STROKE_WIDTH + 3 : STROKE_WIDTH}
@@ -104,8 +109,3 @@ export function PressureDial({pressureNpa, color, valueColor}: PressureDialProps
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  dial: {width: DIAMETER, height: VISIBLE_HEIGHT, overflow: 'hidden'},
-  layer: {position: 'absolute', top: 0, left: 0, width: DIAMETER, height: DIAMETER},
-});

@@ -2,7 +2,12 @@ import type {PermissionOptionName} from 'dev/devOptions';
 import type {DevState} from 'dev/devState';
 import type {Permission, PermissionStatus} from 'services/permission';
 
-const ANSWERS = {willGrant: 'granted', willDeny: 'denied', granted: 'granted', denied: 'denied'} as const;
+const STATUSES_AFTER_REQUEST = {
+  willGrant: 'granted',
+  willDeny: 'denied',
+  granted: 'granted',
+  denied: 'denied',
+} as const;
 
 export class FakePermission implements Permission {
   constructor(
@@ -16,7 +21,7 @@ export class FakePermission implements Permission {
   }
 
   requestAccess(): Promise<PermissionStatus> {
-    this.devState.updateSettings({[this.optionName]: ANSWERS[this.devState.settings[this.optionName]]});
+    this.devState.updateSettings({[this.optionName]: STATUSES_AFTER_REQUEST[this.devState.settings[this.optionName]]});
     return this.getStatus();
   }
 }

@@ -9,13 +9,10 @@ import {RoundButton} from 'components/content/RoundButton';
 import {Sheet} from 'components/content/Sheet';
 import {Column, Row} from 'components/core';
 import {HeadingText} from 'components/text';
-import type {DevState} from 'dev/devState';
 import type {DatePickerAdapters, DatePickerViewProps} from 'services/datePicker';
 import {CONTROL_RADIUS} from 'theme/layout';
 import {clampValue} from 'utils/math';
 import {formatZonedTime, getUtcOffsetMs, parseZonedTime} from 'utils/timeZone';
-
-export type FakeDatePickerAdapters = DatePickerAdapters;
 
 interface PickerField {
   label: string;
@@ -90,13 +87,13 @@ function FakeDatePicker(props: DatePickerViewProps): ReactNode {
 
   return (
     <Sheet title={props.title} onClose={props.onCancel}>
-      {mode !== 'time' && <Row gap={8}>{DATE_FIELDS.map(renderField)}</Row>}
-      {mode !== 'date' && <Row gap={8}>{getTimeFields(props.timeFormat).map(renderField)}</Row>}
+      {mode === 'datetime' && <Row gap={8}>{DATE_FIELDS.map(renderField)}</Row>}
+      <Row gap={8}>{getTimeFields(props.timeFormat).map(renderField)}</Row>
       <ActionButton label="Done" onPress={handleConfirm} />
     </Sheet>
   );
 }
 
-export function createFakeDatePickerAdapters(_devState: DevState): FakeDatePickerAdapters {
+export function createFakeDatePickerAdapters(): DatePickerAdapters {
   return {DatePickerView: FakeDatePicker};
 }

@@ -6,8 +6,6 @@ import type {KpArchiveAdapters} from 'services/kpArchive';
 /** The simulated release is this old, so that the newest days come from the daily indices, as on a phone. */
 const BUILD_AGE_DAYS = 10;
 
-export type FakeKpArchiveAdapters = KpArchiveAdapters;
-
 let devArchive: KpArchive | undefined;
 
 function readGeneratedArchive(): KpArchive | null {
@@ -30,7 +28,7 @@ export function loadDevKpArchive(): KpArchive {
   return devArchive;
 }
 
-export function createFakeKpArchiveAdapters(devState: DevState): FakeKpArchiveAdapters {
+export function createFakeKpArchiveAdapters(devState: DevState): KpArchiveAdapters {
   return {
     loadKpArchive() {
       const {days, isSample} = loadDevKpArchive();

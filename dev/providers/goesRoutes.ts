@@ -5,15 +5,16 @@ import {
   type ProviderRequest,
   type Routes,
 } from 'dev/providers/wireFormat';
-import {DEGREES_PER_HOUR} from 'domain/geomagnetic';
 import {computeHoursFromMidnight} from 'domain/magnetometer';
-import {computeCosine} from 'domain/sphere';
+import {computeCosine, DEGREES_PER_HOUR} from 'domain/sphere';
 import {MINUTE_MS} from 'utils/duration';
 
+const PUBLICATION_DELAY_MS = 2 * MINUTE_MS;
+const ROW_COUNT = 358;
 const QUIET_HP_NT = {noon: 112, midnight: 78};
 
 function buildMagnetometer({scenario, time}: ProviderRequest, satellite: number): unknown {
-  return listRowTimes(time - 2 * MINUTE_MS, MINUTE_MS, 358).map(rowTime => {
+  return listRowTimes(time - PUBLICATION_DELAY_MS, MINUTE_MS, ROW_COUNT).map(rowTime => {
     const nightFraction = (1 + computeCosine(DEGREES_PER_HOUR * computeHoursFromMidnight(satellite, rowTime))) / 2;
     const midnightHp = QUIET_HP_NT.midnight + scenario.getHpDisturbance(getScenarioMinute(scenario, rowTime));
     const Hp = QUIET_HP_NT.noon + nightFraction * (midnightHp - QUIET_HP_NT.noon);

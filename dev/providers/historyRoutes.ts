@@ -2,18 +2,17 @@ import {range} from 'd3-array';
 
 import {loadDevKpArchive} from 'dev/fakes/kpArchive';
 import {
-  floorTime,
   formatTimeTag,
-  getScenarioMinute,
+  getScenarioIntervalKp,
   listRowTimes,
   type ProviderRequest,
+  roundKp,
   type Routes,
 } from 'dev/providers/wireFormat';
 import {getDayIndex, getUtcDate, readMaxKp} from 'domain/history/kpArchive';
-import {convertToThirds, isKpAtLeast, KP_INTERVAL_MS, type KpSample} from 'domain/kp';
+import {isKpAtLeast, KP_INTERVAL_MS, type KpSample} from 'domain/kp';
 import {findRuns} from 'domain/series';
-import {DAY_MS} from 'utils/duration';
-import {roundToDigits} from 'utils/math';
+import {DAY_MS, floorTime} from 'utils/duration';
 
 const MISSING_KP = -1;
 const DAILY_INDICES_DAY_COUNT = 30;
@@ -40,10 +39,8 @@ function computeArchiveKp(intervalStart: number): number | null {
 
 function getIntervalKp({scenario, time}: ProviderRequest, intervalStart: number): number {
   const isInScenario = intervalStart >= floorTime(scenario.startTime, DAY_MS) - SCENARIO_DAY_COUNT * DAY_MS;
-  const kp = isInScenario
-    ? scenario.getKp(getScenarioMinute(scenario, intervalStart + KP_INTERVAL_MS / 2))
-    : computeArchiveKp(intervalStart);
-  return kp === null || intervalStart + KP_INTERVAL_MS > time ? MISSING_KP : roundToDigits(convertToThirds(kp) / 3, 2);
+  const kp = isInScenario ? getScenarioIntervalKp(scenario, intervalStart) : computeArchiveKp(intervalStart);
+  return kp === null || intervalStart + KP_INTERVAL_MS > time ? MISSING_KP : roundKp(kp);
 }
 
 function listIntervals(request: ProviderRequest, start: number, end: number): KpSample[] {

@@ -1,36 +1,28 @@
 import {
-  floorTime,
   formatTimeTag,
+  getScenarioIntervalKp,
   getScenarioMinute,
   listRowTimes,
   type ProviderRequest,
+  roundKp,
   type Routes,
 } from 'dev/providers/wireFormat';
-import type {Scenario} from 'dev/scenarios';
 import {computeGLevel, convertToThirds, KP_INTERVAL_MS} from 'domain/kp';
-import {DAY_MS, MINUTE_MS} from 'utils/duration';
-import {roundToDigits} from 'utils/math';
+import {DAY_MS, floorTime, MINUTE_MS} from 'utils/duration';
 
 /** After each three-hourly reset, the 1-minute Kp takes this long to reach the true level. */
 const MINUTE_KP_RAMP_MS = 25 * MINUTE_MS;
-
-function roundKp(kp: number): number {
-  return roundToDigits(convertToThirds(kp) / 3, 2);
-}
-
-function getIntervalKp(scenario: Scenario, intervalStart: number): number {
-  return roundKp(scenario.getKp(getScenarioMinute(scenario, intervalStart + KP_INTERVAL_MS / 2)));
-}
+const ROW_COUNTS = {kp: 60, minuteKp: 358, kpForecast: 81};
 
 function buildKp({scenario, time}: ProviderRequest): unknown {
-  return listRowTimes(time - KP_INTERVAL_MS, KP_INTERVAL_MS, 60).map(start => {
-    const kp = getIntervalKp(scenario, start);
+  return listRowTimes(time - KP_INTERVAL_MS, KP_INTERVAL_MS, ROW_COUNTS.kp).map(start => {
+    const kp = getScenarioIntervalKp(scenario, start);
     return {time_tag: formatTimeTag(start), Kp: kp, a_running: Math.round(2 * kp ** 2), station_count: 8};
   });
 }
 
 function buildMinuteKp({scenario, time}: ProviderRequest): unknown {
-  return listRowTimes(time - 3 * MINUTE_MS, MINUTE_MS, 358).map(rowTime => {
+  return listRowTimes(time - 3 * MINUTE_MS, MINUTE_MS, ROW_COUNTS.minuteKp).map(rowTime => {
     const rampFraction = Math.min(1, (rowTime % KP_INTERVAL_MS) / MINUTE_KP_RAMP_MS);
     const kp = roundKp(rampFraction * scenario.getKp(getScenarioMinute(scenario, rowTime)));
     const wholeKp = Math.round(kp);
@@ -45,8 +37,8 @@ function buildMinuteKp({scenario, time}: ProviderRequest): unknown {
 
 function buildKpForecast({scenario, time}: ProviderRequest): unknown {
   const todayStart = floorTime(time, DAY_MS);
-  return listRowTimes(todayStart + 3 * DAY_MS, KP_INTERVAL_MS, 81).map(start => {
-    const kp = getIntervalKp(scenario, start);
+  return listRowTimes(todayStart + 3 * DAY_MS, KP_INTERVAL_MS, ROW_COUNTS.kpForecast).map(start => {
+    const kp = getScenarioIntervalKp(scenario, start);
     const gLevel = computeGLevel(kp);
     const forecastKind = start < todayStart + DAY_MS ? 'estimated' : 'predicted';
     const observed = start + KP_INTERVAL_MS <= time ? 'observed' : forecastKind;

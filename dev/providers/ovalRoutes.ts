@@ -1,9 +1,9 @@
 import {cross, range} from 'd3-array';
 
-import {floorTime, formatTimeTag, getScenarioMinute, type ProviderRequest, type Routes} from 'dev/providers/wireFormat';
+import {formatTimeTag, getScenarioMinute, type ProviderRequest, type Routes} from 'dev/providers/wireFormat';
 import {computeSunMagLon} from 'domain/geomagnetic';
 import {createModelSampler, findNearestCell, type OvalCell} from 'domain/oval';
-import {HOUR_MS, MINUTE_MS} from 'utils/duration';
+import {floorTime, HOUR_MS, MINUTE_MS} from 'utils/duration';
 
 const PUBLICATION_DELAY_MS = 6 * MINUTE_MS;
 /** The model is 0 below this corrected latitude at every Kp. */

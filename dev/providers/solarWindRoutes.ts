@@ -11,6 +11,7 @@ import {MINUTE_MS} from 'utils/duration';
 import {roundToDigits} from 'utils/math';
 
 const PUBLICATION_DELAY_MS = 5 * MINUTE_MS;
+const ROW_COUNTS = {propagated: 56, rtsw: 1440};
 const PROPAGATED_HEADER = 'time_tag speed density temperature bx by bz bt vx vy vz propagated_time_tag'.split(' ');
 
 function listWindRows({scenario, time}: ProviderRequest, rowCount: number): (WindValues & {rowTime: number})[] {
@@ -27,7 +28,7 @@ function listWindRows({scenario, time}: ProviderRequest, rowCount: number): (Win
 }
 
 function buildPropagatedWind(request: ProviderRequest): unknown {
-  const rows = listWindRows(request, 56).map(({rowTime, speed, density, by, bz}) => {
+  const rows = listWindRows(request, ROW_COUNTS.propagated).map(({rowTime, speed, density, by, bz}) => {
     const arrivalTag = `${formatTimeTag(rowTime + (computeArrivalMinutes(speed) ?? 0) * MINUTE_MS)}Z`;
     const bt = roundToDigits(Math.hypot(by, bz), 2);
     return [`${formatTimeTag(rowTime)}Z`, speed, density, 110_000, 0, by, bz, bt, -speed, 0, 0, arrivalTag];
@@ -37,7 +38,7 @@ function buildPropagatedWind(request: ProviderRequest): unknown {
 
 /** Newest first, like the real files. */
 function buildRtsw(request: ProviderRequest, selectFields: (values: WindValues) => object): unknown {
-  return listWindRows(request, 1440)
+  return listWindRows(request, ROW_COUNTS.rtsw)
     .reverse()
     .map(row => ({time_tag: formatTimeTag(row.rowTime), active: true, source: 'SOLAR1', ...selectFields(row)}));
 }

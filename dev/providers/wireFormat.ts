@@ -1,7 +1,9 @@
 import {range} from 'd3-array';
 
 import type {Scenario} from 'dev/scenarios';
-import {MINUTE_MS} from 'utils/duration';
+import {KP_INTERVAL_MS, roundToNearestThird} from 'domain/kp';
+import {floorTime, MINUTE_MS} from 'utils/duration';
+import {roundToDigits} from 'utils/math';
 
 export interface ProviderRequest {
   scenario: Scenario;
@@ -16,10 +18,6 @@ export function getScenarioMinute({startTime}: Scenario, time: number): number {
   return (time - startTime) / MINUTE_MS;
 }
 
-export function floorTime(time: number, stepMs: number): number {
-  return Math.floor(time / stepMs) * stepMs;
-}
-
 /** Returns `rowCount` ascending times, `stepMs` apart, of which the last is at or before `endTime`. */
 export function listRowTimes(endTime: number, stepMs: number, rowCount: number): number[] {
   return range(rowCount).map(index => floorTime(endTime, stepMs) - (rowCount - 1 - index) * stepMs);
@@ -28,4 +26,13 @@ export function listRowTimes(endTime: number, stepMs: number, rowCount: number):
 /** UTC without the `Z` suffix, which most feeds omit. */
 export function formatTimeTag(time: number): string {
   return new Date(time).toISOString().slice(0, 19);
+}
+
+/** NOAA writes Kp in thirds, with two decimals. */
+export function roundKp(kp: number): number {
+  return roundToDigits(roundToNearestThird(kp), 2);
+}
+
+export function getScenarioIntervalKp(scenario: Scenario, intervalStart: number): number {
+  return roundKp(scenario.getKp(getScenarioMinute(scenario, intervalStart + KP_INTERVAL_MS / 2)));
 }

@@ -1,7 +1,7 @@
 import {bisectLeft} from 'd3-array';
 
 import type {NamedLocation} from 'domain/location';
-import type {Coordinates} from 'domain/sphere';
+import {type Coordinates, DEGREES_PER_HOUR} from 'domain/sphere';
 import {resolveTimeZone} from 'utils/timeZone';
 
 /** Stored coordinates are whole hundredths of a degree. */
@@ -57,7 +57,7 @@ function getCityName({spellings, searchText, lineOffsets}: CityList, index: numb
 
 /** Falls back to the whole-hour offset of the longitude. */
 export function resolveLocationTimeZone(timeZone: string, {lon}: Coordinates): string {
-  return resolveTimeZone(timeZone, Math.round(lon / 15) * 60);
+  return resolveTimeZone(timeZone, Math.round(lon / DEGREES_PER_HOUR) * 60);
 }
 
 export function getCity(cities: CityList, index: number): NamedLocation {

@@ -5,7 +5,7 @@ import type {NamedLocation} from 'domain/location';
 import {computeAngularDistance, computeDistanceKm, type Coordinates} from 'domain/sphere';
 
 /** Within this distance, a town gives a position its name and its time zone. */
-const MAX_NEARBY_KM = 25;
+const MAX_TOWN_DISTANCE_KM = 25;
 
 function findNearestCity(position: Coordinates): NamedLocation {
   const cities = loadCityList();
@@ -29,7 +29,7 @@ function findNearestCity(position: Coordinates): NamedLocation {
 export function describePosition({lat, lon}: Coordinates): NamedLocation {
   const city = findNearestCity({lat, lon});
   const distanceKm = Math.round(computeDistanceKm(city, {lat, lon}));
-  if (distanceKm <= MAX_NEARBY_KM) {
+  if (distanceKm <= MAX_TOWN_DISTANCE_KM) {
     return {...city, lat, lon};
   }
   return {

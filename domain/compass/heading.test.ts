@@ -3,7 +3,7 @@ import {
   computeDeclination,
   computeMagneticHeading,
   computeTurn,
-  isFieldPlausible,
+  isFieldStrengthValid,
   isTurnAligned,
 } from 'domain/compass/heading';
 import {computeCosine, computeSine} from 'domain/sphere';
@@ -32,8 +32,8 @@ it.each([
   [[0, 12, -50], true],
   [[0, 0, 0], false],
   [[150, 12, -50], false],
-])('judges the plausibility of the field %j as %s', (field, expected) => {
-  expect(isFieldPlausible(field)).toBe(expected);
+])('reports the strength of the field %j as valid: %s', (field, expected) => {
+  expect(isFieldStrengthValid(field)).toBe(expected);
 });
 
 it('finds a declination of about 15° east in Hobart', () => {

@@ -6,7 +6,7 @@ import {clampValue} from 'utils/math';
 /** The bundled World Magnetic Models throw outside this period. */
 const MAGNETIC_MODEL_PERIOD = {start: Date.UTC(2015, 0), end: Date.UTC(2029, 10)};
 /** Earth's field is 22 to 67 µT. A reading outside this range is uncalibrated or disturbed. */
-const PLAUSIBLE_FIELD_MICROTESLA = {min: 20, max: 70};
+const VALID_FIELD_MICROTESLA = {min: 20, max: 70};
 /** A smaller change is sensor noise. */
 const MIN_HEADING_CHANGE = 1.5;
 const TURN_STEP = 5;
@@ -33,9 +33,9 @@ export function computeMagneticHeading(field: Vector, up: Vector): number {
   return normalizeBearing(computeArctangent(east[1] * Math.hypot(...up), north[1]));
 }
 
-export function isFieldPlausible(field: Vector): boolean {
+export function isFieldStrengthValid(field: Vector): boolean {
   const strength = Math.hypot(...field);
-  return strength >= PLAUSIBLE_FIELD_MICROTESLA.min && strength <= PLAUSIBLE_FIELD_MICROTESLA.max;
+  return strength >= VALID_FIELD_MICROTESLA.min && strength <= VALID_FIELD_MICROTESLA.max;
 }
 
 /** Moves `unwrappedHeading` to `heading` by the shorter way, so that 359° to 3° gives 363° and the dial does not spin. */

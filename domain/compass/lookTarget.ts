@@ -15,7 +15,7 @@ export interface LookTarget extends Direction {
 }
 
 /** Returns the direction of the modeled oval at the lowest Kp that makes it visible. */
-function findFirstAppearance({sectorCells, visibleKp, correctedLon, poleBearing}: Observer): Direction {
+function findThresholdDirection({sectorCells, visibleKp, correctedLon, poleBearing}: Observer): Direction {
   const sampleOval = createPeakSampler(visibleKp ?? MAX_KP, correctedLon);
   const sectorIndex = findBrightestSector(computeSectorIntensity(sectorCells, sampleOval), poleBearing);
   const elevation = computeSectorElevation(sectorCells[sectorIndex], sampleOval, 1);
@@ -36,6 +36,6 @@ export function findLookTarget(observer: Observer, visibility: Visibility): Look
   const {view} = visibility;
   const kind = selectKind(visibility);
   const isOvalInRange = view !== null && (kind === 'aurora' || view.viewProbability >= POSSIBLE_VIEW_PROBABILITY);
-  const {bearing, elevation} = isOvalInRange ? view : findFirstAppearance(observer);
+  const {bearing, elevation} = isOvalInRange ? view : findThresholdDirection(observer);
   return {kind, bearing, elevation};
 }

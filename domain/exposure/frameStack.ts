@@ -8,7 +8,7 @@ const DISPLAY_GAMMA = 2.2;
 export const CHANNEL_ORDERS = ['RGBA', 'BGRA', 'ARGB', 'ABGR'] as const;
 
 /** An opaque image with four 8-bit channels per element of `pixels`. */
-export interface Frame {
+export interface CameraFrame {
   width: number;
   height: number;
   channelOrder: (typeof CHANNEL_ORDERS)[number];
@@ -33,14 +33,14 @@ function createLevelTable(frameCount: number, gain: number): Uint8Array {
 export class FrameStack {
   frameCount = 0;
 
-  private readonly layout: Omit<Frame, 'pixels'>;
+  private readonly layout: Omit<CameraFrame, 'pixels'>;
   // Each element holds two 16-bit sums, so one addition serves two channels.
   private readonly evenChannelSums: Uint32Array;
   private readonly oddChannelSums: Uint32Array;
 
   /** `yieldControl` is awaited after each chunk. If it rejects, the stack is no longer usable. */
   constructor(
-    {width, height, channelOrder}: Omit<Frame, 'pixels'>,
+    {width, height, channelOrder}: Omit<CameraFrame, 'pixels'>,
     private readonly yieldControl: () => Promise<void>,
   ) {
     this.layout = {width, height, channelOrder};
@@ -48,7 +48,7 @@ export class FrameStack {
     this.oddChannelSums = new Uint32Array(width * height);
   }
 
-  async addFrame({width, height, channelOrder, pixels}: Frame): Promise<void> {
+  async addFrame({width, height, channelOrder, pixels}: CameraFrame): Promise<void> {
     const {layout} = this;
     if (width !== layout.width || height !== layout.height || channelOrder !== layout.channelOrder) {
       throw new Error(`frame layout ${width}x${height} ${channelOrder} differs from ${JSON.stringify(layout)}`);
@@ -61,7 +61,7 @@ export class FrameStack {
   }
 
   /** Returns the mean of the frames, brightened by `gain`. */
-  async renderFrame(gain: number): Promise<Frame> {
+  async renderFrame(gain: number): Promise<CameraFrame> {
     const levels = createLevelTable(this.frameCount, gain);
     const pixels = new Uint32Array(this.evenChannelSums.length);
     await this.processChunks((startIndex, endIndex) => this.renderPixels(pixels, levels, startIndex, endIndex));

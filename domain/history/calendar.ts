@@ -2,10 +2,9 @@ import {range} from 'd3-array';
 
 import {ARCHIVE_START_YEAR, getDayIndex, getUtcDate, type KpArchive, readMaxKp} from 'domain/history/kpArchive';
 import {isKpAtLeast, STORM_KP} from 'domain/kp';
+import {MONTHS_PER_YEAR} from 'utils/duration';
 import {clampValue} from 'utils/math';
 import type {IsoDate} from 'utils/timeZone';
-
-export const MONTHS_PER_YEAR = 12;
 
 export interface CalendarMonth {
   year: number;

@@ -1,4 +1,4 @@
-import {buildTimeline, findRecordStorms, splitMonth} from 'domain/history/storms';
+import {buildStormTimeline, findRecordStorms, splitMonth} from 'domain/history/storms';
 import {createKpArchive} from 'tests/createKpArchive';
 
 it.each([
@@ -11,7 +11,7 @@ it.each([
   ]);
 });
 
-describe('buildTimeline', () => {
+describe('buildStormTimeline', () => {
   const month = {year: 1932, monthIndex: 4};
   const archive = createKpArchive('1932-12-31', {
     '1932-05-09': 4.33,
@@ -21,7 +21,7 @@ describe('buildTimeline', () => {
   });
 
   it('lists the storm days of the archive, newest first, when there are no events', () => {
-    expect(buildTimeline(archive, month, []).map(entry => entry.date)).toEqual([
+    expect(buildStormTimeline(archive, month, []).map(entry => entry.date)).toEqual([
       '1932-05-12',
       '1932-05-11',
       '1932-05-10',
@@ -31,7 +31,7 @@ describe('buildTimeline', () => {
   it('lists an event in place of the days that it covers', () => {
     const event = {start: Date.parse('1932-05-10T15:00Z'), end: Date.parse('1932-05-12T00:00Z'), peakKp: 9};
 
-    expect(buildTimeline(archive, month, [event])).toEqual([
+    expect(buildStormTimeline(archive, month, [event])).toEqual([
       {date: '1932-05-12', peakKp: 5, event: null},
       {date: '1932-05-10', peakKp: 9, event},
     ]);

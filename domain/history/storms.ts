@@ -49,7 +49,7 @@ function isDuringEvent(date: IsoDate, events: StormEvent[]): boolean {
 }
 
 /** Lists `events` and the storm days of `month` that no event covers, newest first. */
-export function buildTimeline(archive: KpArchive, month: CalendarMonth, events: StormEvent[]): TimelineEntry[] {
+export function buildStormTimeline(archive: KpArchive, month: CalendarMonth, events: StormEvent[]): TimelineEntry[] {
   const eventEntries = sort(events, event => -event.start).map(event => ({
     date: getUtcDate(event.start),
     peakKp: event.peakKp,

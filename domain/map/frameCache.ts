@@ -1,21 +1,21 @@
 import {computeGridBands, computeModelBands, type OvalBands} from 'domain/map/bands';
-import type {Frame} from 'domain/map/frames';
+import type {OvalFrame} from 'domain/map/frames';
 import type {Hemisphere} from 'domain/map/projection';
 
 /** Holds the free frames of both hemispheres, so that a repeating replay traces each only once. */
 export const FRAME_CACHE_CAPACITY = 64;
 
-type FrameOval = Pick<Frame, 'time' | 'source'>;
+type FrameKeyFields = Pick<OvalFrame, 'time' | 'source'>;
 
 /** Frames with equal keys have equal bands. */
-export function getOvalKey({time, source}: FrameOval): string {
+export function getOvalKey({time, source}: FrameKeyFields): string {
   if (source === null) {
     return 'none';
   }
   return source.kind === 'grid' ? `grid:${source.grid.observedAt}` : `model:${source.kp}:${time}`;
 }
 
-function computeFrameBands({time, source}: FrameOval, hemisphere: Hemisphere): OvalBands {
+function computeFrameBands({time, source}: FrameKeyFields, hemisphere: Hemisphere): OvalBands {
   if (source === null) {
     return {hemisphere, bands: []};
   }
@@ -29,7 +29,7 @@ export class FrameCache {
   /** In order of last use, oldest first. */
   private readonly bandsByKey = new Map<string, OvalBands>();
 
-  getBands(frame: FrameOval, hemisphere: Hemisphere): OvalBands {
+  getBands(frame: FrameKeyFields, hemisphere: Hemisphere): OvalBands {
     const key = `${hemisphere}:${getOvalKey(frame)}`;
     const bands = this.bandsByKey.get(key) ?? computeFrameBands(frame, hemisphere);
     this.bandsByKey.delete(key);

@@ -2,7 +2,7 @@ import {range} from 'd3-array';
 
 import {computeEstimatedKp} from 'domain/activity';
 import {computeConditions} from 'domain/conditions';
-import {createFrame} from 'domain/map/frames';
+import {createOvalFrame} from 'domain/map/frames';
 import {LAST_FRAME_INDEX, LAST_FREE_FRAME_INDEX, LIVE_FRAME_INDEX} from 'domain/map/timeline';
 import {createObserver} from 'domain/observer';
 import {GRID_CELL_COUNT} from 'domain/oval';
@@ -43,14 +43,14 @@ function createTestConditions(feedChanges = {}) {
 }
 
 function createTestFrame(frameIndex, feedChanges = {}) {
-  return createFrame(createTestConditions(feedChanges), feedChanges.oval?.value ?? null, frameIndex);
+  return createOvalFrame(createTestConditions(feedChanges), feedChanges.oval?.value ?? null, frameIndex);
 }
 
 describe('the live frame', () => {
   it('has the visibility that Now shows', () => {
     const conditions = createTestConditions({oval: createGridDownload(5)});
 
-    expect(createFrame(conditions, conditions.grid, LIVE_FRAME_INDEX).visibility).toBe(conditions.visibility);
+    expect(createOvalFrame(conditions, conditions.grid, LIVE_FRAME_INDEX).visibility).toBe(conditions.visibility);
   });
 
   it.each([

@@ -10,7 +10,7 @@ import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 import {clampValue} from 'utils/math';
 
 /** Solar wind drives a frame up to this long before its oldest sample or after its newest. */
-const MAX_WIND_REACH_MS = HOUR_MS + STALE_AFTER_MS;
+const MAX_WIND_EXTRAPOLATION_MS = HOUR_MS + STALE_AFTER_MS;
 /** The newest hour of an estimate must hold this much data, so that a single noisy sample cannot dominate it. */
 const MIN_WIND_COVERAGE_MS = 15 * MINUTE_MS;
 
@@ -29,7 +29,7 @@ interface ModelSource {
 
 export type OvalSource = GridSource | ModelSource;
 
-export interface Frame {
+export interface OvalFrame {
   time: number;
   isLive: boolean;
   /** Null when no data covers `time`. */
@@ -53,7 +53,7 @@ function findWindSource({series: {windDrivers}, kp, estimatedKp}: Conditions, ti
   }
   const oldestTime = windDrivers.coupling[0].time;
   const newestTime = windDrivers.coupling[windDrivers.coupling.length - 1].time;
-  if (time < oldestTime - MAX_WIND_REACH_MS || time > newestTime + MAX_WIND_REACH_MS) {
+  if (time < oldestTime - MAX_WIND_EXTRAPOLATION_MS || time > newestTime + MAX_WIND_EXTRAPOLATION_MS) {
     return null;
   }
   const windowEnd = clampValue(time, oldestTime + MIN_WIND_COVERAGE_MS, newestTime + HOUR_MS - MIN_WIND_COVERAGE_MS);
@@ -75,7 +75,7 @@ function findForecastSource({kpForecast}: Conditions, time: number): ModelSource
 }
 
 /** `cachedGrid` is the last downloaded grid, of any age. The live frame shows it when there is no current data. */
-export function createFrame(conditions: Conditions, cachedGrid: OvalGrid | null, frameIndex: number): Frame {
+export function createOvalFrame(conditions: Conditions, cachedGrid: OvalGrid | null, frameIndex: number): OvalFrame {
   const time = getFrameTime(frameIndex, conditions.time);
   if (frameIndex === LIVE_FRAME_INDEX) {
     return {time, isLive: true, source: findLiveSource(conditions, cachedGrid), visibility: conditions.visibility};

@@ -11,7 +11,7 @@ type WorldTopology = Topology<{land: GeometryCollection; countries: GeometryColl
 
 const CIRCLE_STEP_DEGREES = 3;
 
-/** The file is loaded on first use, so that app start does not pay for it. */
+/** The file is loaded on first use, so that it does not delay the launch. */
 function loadWorld(): WorldTopology {
   return require('world-atlas/countries-110m.json') as WorldTopology;
 }

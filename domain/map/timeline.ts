@@ -3,13 +3,14 @@ import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 
 export const LIVE_FRAME_INDEX = 12;
 export const LAST_FREE_FRAME_INDEX = 24;
-export const LAST_FRAME_INDEX = LAST_FREE_FRAME_INDEX + 71;
+const PRO_FRAME_COUNT = 71;
+export const LAST_FRAME_INDEX = LAST_FREE_FRAME_INDEX + PRO_FRAME_COUNT;
 /** The share of the track that the free frames occupy. */
 export const FREE_TRACK_FRACTION = 0.42;
 
 const FREE_FRAME_STEP_MS = 5 * MINUTE_MS;
 const FREE_FRACTION_PER_FRAME = FREE_TRACK_FRACTION / LAST_FREE_FRAME_INDEX;
-const PRO_FRACTION_PER_FRAME = (1 - FREE_TRACK_FRACTION) / (LAST_FRAME_INDEX - LAST_FREE_FRAME_INDEX);
+const PRO_FRACTION_PER_FRAME = (1 - FREE_TRACK_FRACTION) / PRO_FRAME_COUNT;
 
 export function getMaxFrameIndex(isPro: boolean): number {
   return isPro ? LAST_FRAME_INDEX : LAST_FREE_FRAME_INDEX;

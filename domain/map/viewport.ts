@@ -69,8 +69,8 @@ export function frameViewport(
   const discs = selectDiscs(framing, ovalCenter, pinPoint);
   const horizontal = measureDiscs(discs, 0);
   const vertical = measureDiscs(discs, 1);
-  const openHeight = height - insets.top - insets.bottom;
-  const scale = Math.max(MIN_SCALE, Math.min(width / horizontal.span, openHeight / vertical.span));
+  const uncoveredHeight = height - insets.top - insets.bottom;
+  const scale = Math.max(MIN_SCALE, Math.min(width / horizontal.span, uncoveredHeight / vertical.span));
   return {x: -scale * horizontal.middle, y: (insets.top - insets.bottom) / 2 - scale * vertical.middle, scale};
 }
 

@@ -1,12 +1,12 @@
 /** How often the dates of a stay were active enough in past years. */
 import {range} from 'd3-array';
 
-import {DEGREES_PER_HOUR} from 'domain/geomagnetic';
 import {ARCHIVE_START_YEAR, getDayDate, getDayIndex, type KpArchive, readMaxKp} from 'domain/history/kpArchive';
 import {isKpAtLeast, KP_VALUES} from 'domain/kp';
 import {createPeakSampler, type Observer} from 'domain/observer';
 import type {StayNight} from 'domain/planning/stay';
-import type {Interval} from 'domain/series';
+import {getMidpoint, type Interval} from 'domain/series';
+import {DEGREES_PER_HOUR} from 'domain/sphere';
 import {decideVerdict} from 'domain/verdict';
 import {DAY_MS, HOUR_MS} from 'utils/duration';
 
@@ -39,7 +39,7 @@ export function findLowestOverheadKp(observer: Observer): number | null {
 /** Returns the index of the UTC day that contains the night's mean solar midnight, and so most of its darkness. */
 export function findNightDayIndex(night: Interval, lon: number): number {
   const solarOffsetMs = (lon / DEGREES_PER_HOUR) * HOUR_MS;
-  const clockMidnight = (night.start + night.end) / 2;
+  const clockMidnight = getMidpoint(night);
   return getDayIndex(Math.round((clockMidnight + solarOffsetMs) / DAY_MS) * DAY_MS - solarOffsetMs);
 }
 

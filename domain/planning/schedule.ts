@@ -1,4 +1,4 @@
-import {findNight} from 'domain/night';
+import {findNight, NOON} from 'domain/night';
 import {clampValue} from 'utils/math';
 import {addDaysToDate, formatZonedTime, type IsoDate, parseZonedTime} from 'utils/timeZone';
 
@@ -23,7 +23,7 @@ export function createSchedule(firstNightDate: IsoDate): Schedule {
 }
 
 export function getScheduleTime({firstNightDate, nightIndex, timeOfDay}: Schedule, timeZone: string): number {
-  const dayOffset = timeOfDay < '12:00' ? nightIndex + 1 : nightIndex;
+  const dayOffset = timeOfDay < NOON ? nightIndex + 1 : nightIndex;
   return parseZonedTime(addDaysToDate(firstNightDate, dayOffset), timeOfDay, timeZone);
 }
 

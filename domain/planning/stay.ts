@@ -3,7 +3,7 @@ import {getTimes} from 'suncalc';
 
 import type {NamedLocation} from 'domain/location';
 import {createNight, type Night} from 'domain/night';
-import type {Interval} from 'domain/series';
+import {getMidpoint, type Interval} from 'domain/series';
 import {computeMoon, findDarkInterval, type Moon} from 'domain/sky';
 import {HOUR_MS} from 'utils/duration';
 import {addDaysToDate, type IsoDate} from 'utils/timeZone';
@@ -29,7 +29,7 @@ function computeStayNight(location: NamedLocation, date: IsoDate): StayNight {
     darkHours: darkness ? (darkness.end - darkness.start) / HOUR_MS : 0,
     isMidnightSun: alwaysUp,
     isPolarNight: alwaysDown,
-    moon: computeMoon(location, (night.start + night.end) / 2),
+    moon: computeMoon(location, getMidpoint(night)),
   };
 }
 

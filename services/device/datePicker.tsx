@@ -62,7 +62,7 @@ function openAndroidDialog(props: DatePickerViewProps, mode: 'date' | 'time', ti
     mode,
     is24Hour: props.timeFormat === '24h',
     onValueChange: (_event, date) => {
-      if (props.mode === 'datetime' && mode === 'date') {
+      if (mode === 'date') {
         openAndroidDialog(props, 'time', date.getTime());
       } else {
         props.onConfirm(date.getTime());

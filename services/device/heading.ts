@@ -2,7 +2,7 @@ import {getForegroundPermissionsAsync, type LocationHeadingObject, watchHeadingA
 import {Accelerometer, Magnetometer} from 'expo-sensors';
 import {Platform} from 'react-native';
 
-import {computeMagneticHeading, isFieldPlausible} from 'domain/compass/heading';
+import {computeMagneticHeading, isFieldStrengthValid} from 'domain/compass/heading';
 import {normalizeBearing, type Vector} from 'domain/sphere';
 import type {HeadingListener, HeadingReading, HeadingService} from 'services/map';
 import {SECOND_MS} from 'utils/duration';
@@ -49,7 +49,7 @@ const watchMagnetometer: HeadingSource = onReading => {
       onReading({
         degrees: computeMagneticHeading(field, up),
         reference: 'magnetic',
-        isAccurate: isFieldPlausible(field),
+        isAccurate: isFieldStrengthValid(field),
       });
     }),
   ];

@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 
 import {createDevicePushGateway} from 'services/device/push';
 
-// Under Jest the library would take itself to be in Expo Go, and warn on import.
+// Under Jest the library would detect Expo Go, and warn on import.
 jest.mock('expo', () => ({...jest.requireActual('expo'), isRunningInExpoGo: () => false}));
 jest.mock('expo-notifications');
 

@@ -1,11 +1,11 @@
-import {computeStackGain, type Frame, FrameStack} from 'domain/exposure/frameStack';
+import {type CameraFrame, computeStackGain, FrameStack} from 'domain/exposure/frameStack';
 import type {CameraSession} from 'services/camera';
 import type {Clock} from 'services/clock';
 import type {CaptureControl} from 'tasks/camera/captureControl';
 import {logWarning} from 'utils/logger';
 
 export interface StackResult {
-  source: Frame;
+  source: CameraFrame;
   /** Less than the requested count after an interruption. */
   frameCount: number;
 }
@@ -24,7 +24,7 @@ export async function captureStack(
     }
   }
 
-  function startCapture(): Promise<Frame> {
+  function startCapture(): Promise<CameraFrame> {
     const capture = session.captureFrame();
     // The capture can reject before it is awaited, which would otherwise be an unhandled rejection.
     capture.catch(() => undefined);

@@ -1,4 +1,4 @@
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 import {createFileName, findUnlistedShots, listUnexportedFiles, type Shot} from 'domain/shot';
 import type {CameraAdapters} from 'services/camera';
 import type {CoreServices} from 'services/services';
@@ -12,7 +12,7 @@ export type ShotServices = Pick<CoreServices, 'clock' | 'getStore'> &
 export interface FinishedPhoto {
   shot: Shot;
   /** The URI of a temporary JPEG file, or the pixels of a stack. */
-  source: string | Frame;
+  source: string | CameraFrame;
 }
 
 export type ExportStatus = 'saved' | 'galleryDenied' | 'galleryFailed';

@@ -1,5 +1,5 @@
 import {formatKp} from 'content/format';
-import {describeStormLevel} from 'content/widgets';
+import {describeStormLevel} from 'content/stormLevels';
 import type {Conditions} from 'domain/conditions';
 import {isFresh} from 'domain/freshness';
 import {BAND_THRESHOLDS, computeGridBands, computeModelBands, type OvalBands} from 'domain/map/bands';

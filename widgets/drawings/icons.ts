@@ -1,8 +1,7 @@
 /** Each icon is defined in a box of 24 × 24 that is centered on the origin. */
 import {range} from 'd3-array';
 
-import {CLOUDY_FROM_PERCENT, describeCloud} from 'content/sky';
-import {isOvercast} from 'domain/cloud';
+import {CLEAR_BELOW_PERCENT, CLOUDY_FROM_PERCENT, isOvercast} from 'domain/cloud';
 import {computeCosine, computeSine} from 'domain/sphere';
 import type {PaintName} from 'theme/widgets';
 import {type Box, createLine, createPolygon, createRectangles, type Primitive} from 'widgets/primitives';
@@ -68,7 +67,7 @@ export function drawSkyIcon(cloudTotal: number, isNight: boolean, transform: Ico
   if (cloudTotal >= CLOUDY_FROM_PERCENT) {
     return drawCloud('cloud', transform);
   }
-  if (describeCloud(cloudTotal) === 'clear') {
+  if (cloudTotal < CLEAR_BELOW_PERCENT) {
     return drawClearSky(transform);
   }
   return [

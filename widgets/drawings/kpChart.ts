@@ -2,7 +2,7 @@ import {max} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 
 import type {KpInterval} from 'domain/forecastTimeline';
-import {findRuns} from 'domain/series';
+import {findRuns, getMidpoint} from 'domain/series';
 import {getKpColor} from 'theme/colors';
 import {TEXT_STYLES} from 'widgets/drawings/layout';
 import {type Box, createRectangles, createText, type Primitive} from 'widgets/primitives';
@@ -47,7 +47,7 @@ export function drawKpChart(bars: KpBar[], labels: AxisLabel[], {left, right, to
       return [];
     }
     const height = scaleHeight(kp);
-    const x = scaleTime((start + end) / 2) - barWidth / 2;
+    const x = scaleTime(getMidpoint({start, end})) - barWidth / 2;
     return [createRectangles(getKpColor(kp), [[x, bottom - height, barWidth, height]], 2.5)];
   }
 

@@ -1,9 +1,9 @@
 import {greatest, groups} from 'd3-array';
 
 import {formatKp, type Formatter} from 'content/format';
-import {describeStormLevel} from 'content/widgets';
+import {describeStormLevel} from 'content/stormLevels';
 import {computeForecastTimeline} from 'domain/forecastTimeline';
-import {containsTime} from 'domain/series';
+import {containsTime, getMidpoint} from 'domain/series';
 import {getKpColor} from 'theme/colors';
 import {WIDGET_CATALOG} from 'widgets/catalog';
 import {type AxisLabel, drawKpChart, type KpBar} from 'widgets/drawings/kpChart';
@@ -37,7 +37,7 @@ function listBars({conditions, timeZone}: DrawingInput): KpBar[] {
   const {kpIntervals, darkIntervals} = computeForecastTimeline(conditions, timeZone, 0);
   return kpIntervals.slice(0, kpIntervals.findLastIndex(({kp}) => kp !== null) + 1).map(interval => ({
     ...interval,
-    isDark: darkIntervals.some(darkness => containsTime(darkness, (interval.start + interval.end) / 2)),
+    isDark: darkIntervals.some(darkness => containsTime(darkness, getMidpoint(interval))),
   }));
 }
 

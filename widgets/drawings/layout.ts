@@ -1,4 +1,4 @@
-/** What the four widgets have in common. */
+/** The layout constants and types that the four widgets share. */
 import type {Formatter} from 'content/format';
 import type {Conditions} from 'domain/conditions';
 import {

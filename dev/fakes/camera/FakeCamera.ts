@@ -6,7 +6,7 @@ import {FAKE_CAPABILITIES} from 'dev/fakes/camera/capabilities';
 import type {FakeCameraProfile} from 'dev/fakes/camera/profile';
 import {FakePermission} from 'dev/fakes/FakePermission';
 import {ListenerSet} from 'dev/fakes/ListenerSet';
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 import type {SensorSettings} from 'domain/exposure/plan';
 import type {CameraService, CameraSession} from 'services/camera';
 import {SECOND_MS} from 'utils/duration';
@@ -65,7 +65,7 @@ export class FakeCamera implements CameraService {
     return Promise.resolve();
   }
 
-  private async captureFrame(): Promise<Frame> {
+  private async captureFrame(): Promise<CameraFrame> {
     if (this.remainingExposureCount === 0) {
       return new Promise(() => undefined);
     }

@@ -1,6 +1,6 @@
 import {randomLcg} from 'd3-random';
 
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 
 type Color = [red: number, green: number, blue: number];
 
@@ -106,7 +106,7 @@ export function exposeScene(
   {width, height, levels}: Scene,
   {durationS, iso}: {durationS: number; iso: number},
   getRandom: () => number,
-): Frame {
+): CameraFrame {
   const brightness = ((durationS * iso) / REFERENCE_EXPOSURE) ** (1 / 2.2);
   const noiseAmplitude = NOISE_AMPLITUDE_AT_ISO_1600 * Math.sqrt(iso / 1600);
   const bytes = new Uint8ClampedArray(4 * width * height).fill(255);

@@ -1,11 +1,11 @@
 import {type FakeCameraProfile, PHONE_PROFILE} from 'dev/fakes/camera/profile';
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 
 const FILES_KEY = 'devShotFiles';
 /** Low enough that dozens of shots fit in localStorage. */
 const JPEG_QUALITY = 0.85;
 
-function encodeJpeg({width, height, pixels}: Frame): string {
+function encodeJpeg({width, height, pixels}: CameraFrame): string {
   const canvas = Object.assign(document.createElement('canvas'), {width, height});
   canvas.getContext('2d')?.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer), width, height), 0, 0);
   return canvas.toDataURL('image/jpeg', JPEG_QUALITY);

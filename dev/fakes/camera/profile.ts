@@ -1,6 +1,6 @@
 import {fromByteArray} from 'base64-js';
 
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 import {SECOND_MS} from 'utils/duration';
 
 const BMP_HEADER_BYTE_COUNT = 54;
@@ -16,12 +16,12 @@ export interface FakeCameraProfile {
   frameSize: {width: number; height: number};
   waitSeconds: (durationS: number) => Promise<void>;
   /** Returns a data URI. The channel order of `frame` must be RGBA. */
-  encodeFrame: (frame: Frame) => string;
+  encodeFrame: (frame: CameraFrame) => string;
   fileStorage: FileStorage | null;
 }
 
 /** Writes an uncompressed, top-down, 32-bit BMP. */
-function encodeBitmap({width, height, pixels}: Frame): string {
+function encodeBitmap({width, height, pixels}: CameraFrame): string {
   const file = new DataView(new ArrayBuffer(BMP_HEADER_BYTE_COUNT + pixels.byteLength));
   const planeCountAndBitDepth = 1 | (32 << 16);
   const headerFields = [file.byteLength, 0, BMP_HEADER_BYTE_COUNT, 40, width, -height, planeCountAndBitDepth];

@@ -2,14 +2,14 @@ import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {type Image, Images, type RawPixelData} from 'react-native-nitro-image';
 import type {Photo} from 'react-native-vision-camera';
 
-import {CHANNEL_ORDERS, type Frame} from 'domain/exposure/frameStack';
+import {type CameraFrame, CHANNEL_ORDERS} from 'domain/exposure/frameStack';
 import type {ImageProcessor} from 'services/camera';
 
 const FRAME_LONG_EDGE = 1920;
 const STACK_JPEG_QUALITY = 95;
 const THUMBNAIL = {width: 400, compress: 0.8};
 
-function createFrame({width, height, pixelFormat, buffer}: RawPixelData): Frame {
+function createFrame({width, height, pixelFormat, buffer}: RawPixelData): CameraFrame {
   const channelOrder = CHANNEL_ORDERS.find(order => order === pixelFormat);
   if (channelOrder === undefined) {
     throw new Error(`pixelFormat ${pixelFormat} is not one of ${CHANNEL_ORDERS.join(', ')}`);
@@ -18,7 +18,7 @@ function createFrame({width, height, pixelFormat, buffer}: RawPixelData): Frame 
 }
 
 /** Returns the pixels of `photo` and disposes of it. Garbage collection would free native images too late. */
-export async function decodePhoto(photo: Photo): Promise<Frame> {
+export async function decodePhoto(photo: Photo): Promise<CameraFrame> {
   let image: Image | undefined;
   let resizedImage: Image | undefined;
   try {
@@ -34,7 +34,7 @@ export async function decodePhoto(photo: Photo): Promise<Frame> {
   }
 }
 
-async function encodeFrame({width, height, channelOrder, pixels}: Frame): Promise<string> {
+async function encodeFrame({width, height, channelOrder, pixels}: CameraFrame): Promise<string> {
   const image = await Images.loadFromRawPixelDataAsync({
     width,
     height,

@@ -1,6 +1,6 @@
 import {type CapturePhotoSettings, type OrientationManager, VisionCamera} from 'react-native-vision-camera';
 
-import type {Frame} from 'domain/exposure/frameStack';
+import type {CameraFrame} from 'domain/exposure/frameStack';
 import type {CameraCapabilities, SensorSettings} from 'domain/exposure/plan';
 import type {CameraSession} from 'services/camera';
 import {readCapabilities, writeSettings} from 'services/device/camera/controller';
@@ -12,7 +12,7 @@ import {waitWithTimeout} from 'utils/waitWithTimeout';
 
 const CAPTURE_SETTINGS: CapturePhotoSettings = {flashMode: 'off', enableShutterSound: false};
 /** A call waits for the frames in flight, each of which lasts one exposure. */
-const TIMEOUT = {baseS: 15, exposureCount: 6};
+const OPERATION_TIMEOUT = {baseS: 15, exposureCount: 6};
 /** Part of the error message with which iOS reports a missing RAW format. */
 const RAW_UNSUPPORTED_TEXT = 'does not support raw capture';
 
@@ -47,7 +47,7 @@ export class DeviceCameraSession implements CameraSession {
     return this.runOperation(() => this.captureFile());
   }
 
-  captureFrame(): Promise<Frame> {
+  captureFrame(): Promise<CameraFrame> {
     return this.runOperation(async () =>
       decodePhoto(await this.connection.photoOutput.capturePhoto(CAPTURE_SETTINGS, {})),
     );
@@ -106,7 +106,9 @@ export class DeviceCameraSession implements CameraSession {
       const durationsS = [this.requestedSettings, this.appliedSettings].map(
         settings => settings?.exposure?.durationS ?? 0,
       );
-      const timeoutMs = Math.round((TIMEOUT.baseS + TIMEOUT.exposureCount * Math.max(...durationsS)) * SECOND_MS);
+      const timeoutMs = Math.round(
+        (OPERATION_TIMEOUT.baseS + OPERATION_TIMEOUT.exposureCount * Math.max(...durationsS)) * SECOND_MS,
+      );
       const result = await waitWithTimeout(operation(), timeoutMs);
       if (result === null) {
         throw new Error(`camera operation exceeded its timeout of ${timeoutMs} ms`);

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {createFrame, type Frame} from 'domain/map/frames';
+import {createOvalFrame, type OvalFrame} from 'domain/map/frames';
 import {useConditions} from 'hooks/useConditions';
 import {useThrottledValue} from 'hooks/useThrottledValue';
 
@@ -8,9 +8,12 @@ import {useThrottledValue} from 'hooks/useThrottledValue';
 export const MIN_FRAME_INTERVAL_MS = 125;
 
 /** Returns the frame at `frameIndex` for the selected location. During a fast scrub it skips frames. */
-export function useFrame(frameIndex: number): Frame {
+export function useOvalFrame(frameIndex: number): OvalFrame {
   const {conditions, feedData} = useConditions();
   const throttledIndex = useThrottledValue(frameIndex, MIN_FRAME_INTERVAL_MS);
   const cachedGrid = feedData.oval?.value ?? null;
-  return useMemo(() => createFrame(conditions, cachedGrid, throttledIndex), [conditions, cachedGrid, throttledIndex]);
+  return useMemo(
+    () => createOvalFrame(conditions, cachedGrid, throttledIndex),
+    [conditions, cachedGrid, throttledIndex],
+  );
 }

@@ -8,12 +8,12 @@ import type {PermissionHandle} from 'hooks/usePermission';
 import {useServices} from 'hooks/useServices';
 import type {RootNavigation} from 'routes';
 
-export interface AlertRemedy {
+export interface BlockerAction {
   label: string;
   onPress: () => unknown;
 }
 
-interface RemedyDependencies {
+interface BlockerActionDependencies {
   notificationPermission: PermissionHandle;
   /** The background location permission. */
   locationPermission: PermissionHandle;
@@ -21,11 +21,11 @@ interface RemedyDependencies {
 }
 
 /** Returns the action that resolves each blocker. */
-export function useAlertRemedies({
+export function useBlockerActions({
   notificationPermission,
   locationPermission,
   feedStatus,
-}: RemedyDependencies): Record<AlertBlocker, AlertRemedy> {
+}: BlockerActionDependencies): Record<AlertBlocker, BlockerAction> {
   const navigation = useNavigation<RootNavigation>();
   const {openBatterySettings} = useServices().system;
   const {updateSettings} = useAlertSettings();
