@@ -16,10 +16,10 @@ import {solarWindFeed} from 'network/solarWind';
 import {MINUTE_MS, SECOND_MS} from 'utils/duration';
 import {waitWithTimeout} from 'utils/waitWithTimeout';
 
-/** Leaves 3 s of the check's 25 s for the position, the decision and the delivery. */
-const DOWNLOAD_TIMEOUT_MS = 22 * SECOND_MS;
+/** Leaves 5 s of the check's 25 s for the position, the decision and the delivery. */
+const DOWNLOAD_TIMEOUT_MS = 20 * SECOND_MS;
 /** An activity feed that hangs must not use up the time for the grid. */
-const ACTIVITY_TIMEOUT_MS = 11 * SECOND_MS;
+const ACTIVITY_TIMEOUT_MS = 9 * SECOND_MS;
 
 const ACTIVITY_FEEDS: Feed<unknown>[] = [minuteKpFeed, kpFeed, solarWindFeed];
 const OUTLOOK_FEEDS: Feed<unknown>[] = [kpForecastFeed, scalesFeed];
@@ -29,6 +29,7 @@ export interface CheckDownloads {
   feedData: FeedData;
   /** Includes the feeds that missed the deadline. */
   failedFeedCount: number;
+  hasCloudFailed: boolean;
 }
 
 /**
@@ -63,10 +64,9 @@ export async function downloadCheckFeeds(
   const downloads = [downloadVerdictFeeds(), downloadFeed(cloudFeed), ...OUTLOOK_FEEDS.map(downloadFeed)];
   await waitWithTimeout(Promise.all(downloads), DOWNLOAD_TIMEOUT_MS);
 
-  const feedData = readCachedFeedData(services, coordinates);
   return {
-    // After a failed download, cloud cover is unknown, so that an outdated forecast suppresses no alert.
-    feedData: missingFeeds.has(cloudFeed) ? {...feedData, cloud: undefined} : feedData,
+    feedData: readCachedFeedData(services, coordinates),
     failedFeedCount: missingFeeds.size,
+    hasCloudFailed: missingFeeds.has(cloudFeed),
   };
 }

@@ -1,6 +1,7 @@
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
 import {runAlertCheck} from 'tasks/runAlertCheck';
+import {addLocation} from 'tasks/savedLocations';
 import {createTestServices, restartServices} from 'tests/createTestServices';
 
 const NOON = Date.parse('2026-11-05T12:00Z');
@@ -111,4 +112,19 @@ it('gives no heads-up for a night without darkness', async () => {
   await runAlertCheck(services, 'background');
 
   expect([...services.push.getScheduled(), ...services.push.getDelivered()]).toEqual([]);
+});
+
+it('uses the cached cloud forecast when its download fails', async () => {
+  const services = await createServices({}, {getCloud: () => 100});
+  await runCheckAt(services, '12:30');
+  services.devState.updateScenario({failingUrlParts: ['open-meteo']});
+
+  expect(await runCheckAt(services, '13:00')).toEqual([]);
+});
+
+it('gives no heads-up while it is night at a remote location', async () => {
+  const services = await createServices();
+  await addLocation(services, SAMPLE_LOCATIONS.hobart);
+
+  expect(await runCheckAt(services, '13:00')).not.toContainEqual(expect.objectContaining({level: 'DAYTIME'}));
 });

@@ -1,6 +1,6 @@
 import {composeHeadsUp} from 'content/notifications';
 import type {AlertEvent} from 'domain/alerts/event';
-import {computeHeadsUpKp, findHeadsUpTime, isNightExceptional} from 'domain/alerts/headsUp';
+import {computeHeadsUpKp, findHeadsUpTime, isNightExceptional, isNightUnderWay} from 'domain/alerts/headsUp';
 import {isInQuietHours} from 'domain/alerts/settings';
 import {getFreshValue} from 'domain/freshness';
 import {findTonight} from 'domain/night';
@@ -9,7 +9,7 @@ import type {AlertNotification} from 'services/push';
 import {ALERT_LOG_STORE} from 'storage/alertLog';
 import {CHECK_STATE_STORE} from 'storage/checkState';
 import {type CheckContext, logAlertEvent, saveCheckState} from 'tasks/checkContext';
-import {logWarning} from 'utils/logger';
+import {submitNotification} from 'tasks/submitNotification';
 import {getZonedDate, type IsoDate} from 'utils/timeZone';
 
 interface HeadsUp {
@@ -21,6 +21,9 @@ function planHeadsUp(context: CheckContext, lastSentDate: IsoDate | null): Heads
   const {conditions, location, settings, deviceTimeZone} = context;
   const firedAt = findHeadsUpTime(conditions.time, deviceTimeZone, lastSentDate);
   if (!settings.daytime || firedAt === null || getFreshValue(conditions.kpForecast) === null) {
+    return null;
+  }
+  if (isNightUnderWay(location, firedAt)) {
     return null;
   }
   const night = computeNightOutlook(conditions, findTonight(location, firedAt, location.timeZone));
@@ -72,27 +75,6 @@ async function settleScheduledHeadsUp(context: CheckContext): Promise<AlertEvent
   return event;
 }
 
-/** Resolves to false when the system refuses the notification. */
-async function submitHeadsUp(
-  {services, conditions, canNotify}: CheckContext,
-  {event, notification}: HeadsUp,
-): Promise<boolean> {
-  if (!canNotify) {
-    return false;
-  }
-  try {
-    if (event.firedAt > conditions.time) {
-      await services.push.scheduleAt(notification, event.firedAt, event.silent);
-    } else if (!(await services.push.getPresentedIds()).includes(event.id)) {
-      await services.push.schedule(notification, event.silent);
-    }
-    return true;
-  } catch (error) {
-    logWarning('heads-up was refused', error);
-    return false;
-  }
-}
-
 async function rescheduleHeadsUp(context: CheckContext): Promise<AlertEvent | null> {
   const {services, conditions, location, settings} = context;
   const {scheduledHeadsUp, lastHeadsUpDate} = await services.getStore(CHECK_STATE_STORE).loadValue();
@@ -109,7 +91,7 @@ async function rescheduleHeadsUp(context: CheckContext): Promise<AlertEvent | nu
   if (headsUp === null) {
     return null;
   }
-  if (await submitHeadsUp(context, headsUp)) {
+  if (await submitNotification(context, headsUp.event, headsUp.notification)) {
     await saveCheckState(services, {scheduledHeadsUp: headsUp.event});
     return settleScheduledHeadsUp(context);
   }

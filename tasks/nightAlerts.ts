@@ -1,27 +1,13 @@
-import uuid from 'react-native-uuid';
-
 import {composeNightAlert} from 'content/notifications';
+import {selectAlertConditions} from 'domain/alerts/alertConditions';
 import type {AlertEvent} from 'domain/alerts/event';
-import {type AlertConditions, type AlertState, evaluateAlert} from 'domain/alerts/rules';
-import {getFreshValue} from 'domain/freshness';
+import {type AlertState, evaluateAlert} from 'domain/alerts/rules';
 import type {CoreServices} from 'services/services';
 import {ALERT_LOG_STORE} from 'storage/alertLog';
 import {CHECK_STATE_STORE} from 'storage/checkState';
 import {type CheckContext, logAlertEvent, saveCheckState} from 'tasks/checkContext';
+import {submitNotification} from 'tasks/submitNotification';
 import {logWarning} from 'utils/logger';
-
-function selectAlertConditions({conditions, location, deviceTimeZone, canNotify}: CheckContext): AlertConditions {
-  return {
-    time: conditions.time,
-    timeZone: deviceTimeZone,
-    locationId: location.id,
-    isDark: conditions.visibility.isDark,
-    verdict: conditions.visibility.verdict,
-    liveKp: getFreshValue(conditions.liveKp),
-    cloudTotal: getFreshValue(conditions.cloud)?.cloudTotal ?? null,
-    canNotify,
-  };
-}
 
 async function commitEvent(services: CoreServices, event: AlertEvent, alertState: AlertState): Promise<void> {
   await logAlertEvent(services, event);
@@ -46,12 +32,22 @@ async function settlePendingDelivery(services: CoreServices): Promise<void> {
   }
 }
 
+/** The id repeats until its event is logged, so a check that could store nothing is not followed by a duplicate. */
+async function createEventId({getStore}: CoreServices, prefix: string): Promise<string> {
+  const loggedEvents = await getStore(ALERT_LOG_STORE).loadValue();
+  return `${prefix}-${loggedEvents.filter(({id}) => id.startsWith(prefix)).length}`;
+}
+
 /** Applies the Visible and GO NOW rules. Returns the event that it logged, if any. */
 export async function processNightAlert(context: CheckContext): Promise<AlertEvent | null> {
   const {services, location} = context;
   await settlePendingDelivery(services);
   const {alertState: previousState} = await services.getStore(CHECK_STATE_STORE).loadValue();
-  const alertConditions = selectAlertConditions(context);
+  const alertConditions = selectAlertConditions(context.conditions, {
+    timeZone: context.deviceTimeZone,
+    locationId: location.id,
+    canNotify: context.canNotify,
+  });
   const decision = evaluateAlert(alertConditions, context.settings, previousState);
   if (decision.event === null) {
     await saveCheckState(services, {alertState: decision.state});
@@ -60,7 +56,7 @@ export async function processNightAlert(context: CheckContext): Promise<AlertEve
 
   const event: AlertEvent = {
     ...decision.event,
-    id: uuid.v4(),
+    id: await createEventId(services, `${decision.state.nightDate}-${decision.event.level}`),
     firedAt: alertConditions.time,
     kp: alertConditions.liveKp,
     cloud: alertConditions.cloudTotal,
@@ -68,11 +64,11 @@ export async function processNightAlert(context: CheckContext): Promise<AlertEve
     locationName: location.name,
   };
   if (event.suppressedReason === null) {
-    await saveCheckState(services, {pendingDelivery: {event, alertState: decision.state}});
-    try {
-      await services.push.schedule(composeNightAlert(event, context.conditions.visibility), event.silent);
-    } catch (error) {
-      logWarning('notification was refused', error);
+    // A full disk must not prevent the alert.
+    await saveCheckState(services, {pendingDelivery: {event, alertState: decision.state}}).catch(error =>
+      logWarning('write of pendingDelivery failed', error),
+    );
+    if (!(await submitNotification(context, event, composeNightAlert(event, context.conditions.visibility)))) {
       return processNightAlert({...context, canNotify: false});
     }
   }

@@ -92,6 +92,19 @@ it.each([
   },
 );
 
+it('decides for the saved location when the position arrives during the download', async () => {
+  const services = await createTestServices();
+  services.location.getLastKnownPosition = () =>
+    new Promise(resolve => setTimeout(resolve, 5000, SAMPLE_LOCATIONS.tromso));
+  services.providers.overrides.set('noaa-scales', createPendingPromise);
+  jest.useFakeTimers();
+
+  const check = runAlertCheck(services, 'background');
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(await check).toMatchObject({events: [{locationName: 'Duluth'}]});
+});
+
 describe('failing feeds', () => {
   it.each(['planetary_k_index_1m', 'ovation', 'open-meteo'])(
     'alerts within 25 s when %s never answers',
@@ -172,6 +185,16 @@ describe('delivery', () => {
     });
 
     await runAlertCheck(restartServices(services), 'background');
+
+    expect(services.push.getDelivered()).toHaveLength(1);
+  });
+
+  it('alerts once when the disk is full', async () => {
+    const services = await createTestServices();
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    await runAlertCheck(services, 'background').catch(() => undefined);
+    await runAlertCheck(restartServices(services), 'background').catch(() => undefined);
 
     expect(services.push.getDelivered()).toHaveLength(1);
   });

@@ -18,7 +18,6 @@ import {logWarning} from 'utils/logger';
 import {waitWithTimeout} from 'utils/waitWithTimeout';
 import {updateWidgets} from 'widgets/updateWidgets';
 
-const POSITION_TIMEOUT_MS = SECOND_MS;
 const ENTITLEMENT_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface CheckResult {
@@ -63,24 +62,26 @@ export async function runAlertCheck(services: CoreServices, trigger: CheckTrigge
   const isBackground = trigger === 'background';
   await services.feedCache.restoreQueries();
   if (isBackground) {
-    await waitWithTimeout(refreshCurrentLocation(services, 'background'), POSITION_TIMEOUT_MS);
+    await refreshCurrentLocation(services, 'background');
   }
   const location = await loadSelectedLocation(services);
   if (location === null) {
     return null;
   }
-  const [{feedData, failedFeedCount}] = await Promise.all([
+  const [{feedData, failedFeedCount, hasCloudFailed}] = await Promise.all([
     downloadCheckFeeds(services, location, isBackground),
     waitWithTimeout(refreshEntitlement(services), ENTITLEMENT_TIMEOUT_MS),
   ]);
 
   return services.enqueueAlertDecision(async () => {
-    // A change of location during the download starts its own check.
+    // Only the open app can change the location during the download, and that starts its own check.
     if ((await loadSelectedLocation(services)) !== location) {
       return null;
     }
     const context = await createCheckContext(services, location, feedData);
-    const nightEvent = await processNightAlert(context);
+    // After a failed download, cloud cover is unknown, so that an outdated forecast suppresses no alert.
+    const cloud = hasCloudFailed ? null : context.conditions.cloud;
+    const nightEvent = await processNightAlert({...context, conditions: {...context.conditions, cloud}});
     const headsUpEvents = await processHeadsUp(context);
     const record = await recordCheck(context, trigger, failedFeedCount);
     await services.feedCache.saveQueries();

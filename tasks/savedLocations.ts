@@ -6,10 +6,13 @@ import {computeDistanceKm, type Coordinates} from 'domain/sphere';
 import type {CoreServices} from 'services/services';
 import {LOCATIONS_STORE} from 'storage/locations';
 import {PREFERENCES_STORE} from 'storage/preferences';
+import {SECOND_MS} from 'utils/duration';
 import {logWarning} from 'utils/logger';
+import {waitWithTimeout} from 'utils/waitWithTimeout';
 
 /** A shorter move changes neither the verdict nor the area name, and is not worth loading the city list for. */
 const MIN_MOVE_KM = 3;
+const BACKGROUND_POSITION_TIMEOUT_MS = 3 * SECOND_MS;
 
 export async function loadSelectedLocation({getStore}: CoreServices): Promise<SavedLocation | null> {
   const {selectedLocationId} = await getStore(PREFERENCES_STORE).loadValue();
@@ -59,7 +62,9 @@ export async function refreshCurrentLocation(
     if (!locations.some(saved => saved.isCurrent) || (await permission.getStatus()) !== 'granted') {
       return;
     }
-    const position = await (isForeground ? location.getCurrentPosition() : location.getLastKnownPosition());
+    const position = await (isForeground
+      ? location.getCurrentPosition()
+      : waitWithTimeout(location.getLastKnownPosition(), BACKGROUND_POSITION_TIMEOUT_MS));
     if (position !== null) {
       await saveCurrentPosition(services, position);
     }

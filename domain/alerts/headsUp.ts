@@ -1,7 +1,9 @@
 /** The rules of the daytime heads-up. */
 import type {EffectiveAlertSettings} from 'domain/alerts/settings';
 import {isKpAtLeast} from 'domain/kp';
+import type {NamedLocation} from 'domain/location';
 import type {Observer} from 'domain/observer';
+import {isDarkAt} from 'domain/sky';
 import {addDaysToDate, getZonedDate, type IsoDate, parseZonedTime} from 'utils/timeZone';
 
 const WINDOW = {start: '12:00', end: '16:00'};
@@ -32,4 +34,9 @@ export function findHeadsUpTime(time: number, timeZone: string, lastSentDate: Is
   const today = getZonedDate(time, timeZone);
   const date = time < parseZonedTime(today, WINDOW.end, timeZone) ? today : addDaysToDate(today, 1);
   return date === lastSentDate ? null : Math.max(time, parseZonedTime(date, WINDOW.start, timeZone));
+}
+
+/** The device's midday can be night at a remote location. The dark afternoon of a polar winter does not count. */
+export function isNightUnderWay(location: NamedLocation, time: number): boolean {
+  return isDarkAt(location, time) && findHeadsUpTime(time, location.timeZone, null) !== time;
 }

@@ -1,10 +1,11 @@
 /** The rules of the Visible and GO NOW alerts. */
+import type {AlertConditions} from 'domain/alerts/alertConditions';
 import type {SuppressedReason} from 'domain/alerts/event';
 import {type EffectiveAlertSettings, isInQuietHours} from 'domain/alerts/settings';
 import {isOvercast} from 'domain/cloud';
 import {isKpAtLeast} from 'domain/kp';
 import {findNight} from 'domain/night';
-import {isVerdictAtLeast, type Verdict} from 'domain/verdict';
+import {isVerdictAtLeast} from 'domain/verdict';
 import {MINUTE_MS} from 'utils/duration';
 import type {IsoDate} from 'utils/timeZone';
 
@@ -12,19 +13,6 @@ import type {IsoDate} from 'utils/timeZone';
 const REARM_AFTER_MS = 30 * MINUTE_MS;
 
 export type NightLevel = 'VISIBLE' | 'GO';
-
-/** Null stands for stale or missing data. */
-export interface AlertConditions {
-  time: number;
-  /** The device's time zone, which defines the night and the quiet hours. */
-  timeZone: string;
-  locationId: string;
-  isDark: boolean;
-  verdict: Verdict | null;
-  liveKp: number | null;
-  cloudTotal: number | null;
-  canNotify: boolean;
-}
 
 export interface LevelState {
   /** True from a delivery until the level is re-armed. */
