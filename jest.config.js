@@ -10,7 +10,7 @@ function createProject({displayName, platform, testMatch, ignorePatterns = [], .
     testPathIgnorePatterns: ['/node_modules/', ...ignorePatterns],
     modulePaths: ['<rootDir>'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/(ios|android)/'],
-    setupFilesAfterEnv: ['<rootDir>/tests/setupConsole.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup/console.ts'],
     transform: {'\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform},
     transformIgnorePatterns: transformIgnorePatterns.map(pattern => pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`)),
     ...overrides,
@@ -25,8 +25,8 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setupNativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/tests/setupConsole.ts', '<rootDir>/tests/setupAppState.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setup/nativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup/console.ts', '<rootDir>/tests/setup/appState.ts'],
   });
 }
 

@@ -1,4 +1,4 @@
-import type {Explanation} from 'content/explanations';
+import type {Explanation} from 'content/explanation';
 import {formatDuration, formatKp, type Formatter} from 'content/format';
 import type {OvalFrame} from 'domain/map/frames';
 import type {Visibility} from 'domain/visibility';

@@ -1,5 +1,5 @@
 import {describeQuietSky, describeViewingDirection} from 'content/advice';
-import type {Explanation} from 'content/explanations';
+import type {Explanation} from 'content/explanation';
 import {capitalizeText, formatCount, formatKp, formatNumber, type Formatter} from 'content/format';
 import {describeMoonPhase} from 'content/sky';
 import {ARCHIVE_START_YEAR} from 'domain/history/kpArchive';

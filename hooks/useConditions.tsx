@@ -4,7 +4,7 @@ import {computeConditions, type Conditions} from 'domain/conditions';
 import type {FeedData} from 'domain/feedData';
 import type {SavedLocation} from 'domain/location';
 import {getObserver} from 'domain/observer';
-import {type FeedQueries, useFeedQueries} from 'hooks/useFeedQueries';
+import {type FeedQueries, useFeedQueries} from 'hooks/feeds/useFeedQueries';
 import {useNow} from 'hooks/useNow';
 
 interface SelectedConditions {

@@ -2,8 +2,8 @@ import {useEffect, useRef} from 'react';
 
 import {computeIntervalMinutes} from 'domain/alerts/cadence';
 import {getVerdictRank} from 'domain/verdict';
-import {useAlertCheck} from 'hooks/useAlertCheck';
-import {useAlertSettings} from 'hooks/useAlertSettings';
+import {useAlertCheck} from 'hooks/alerts/useAlertCheck';
+import {useAlertSettings} from 'hooks/alerts/useAlertSettings';
 import {useConditions} from 'hooks/useConditions';
 import {useIsForeground} from 'hooks/useIsForeground';
 import {useStore} from 'hooks/useStore';

@@ -1,16 +1,9 @@
 import {useMemo} from 'react';
 
-import {createFormatter, type DisplaySettings, type Formatter, resolveDisplaySettings} from 'content/format';
+import {createFormatter, type Formatter} from 'content/format';
+import {useDisplaySettings} from 'hooks/useDisplaySettings';
 import {useNow} from 'hooks/useNow';
 import {useServices} from 'hooks/useServices';
-import {useStore} from 'hooks/useStore';
-import {PREFERENCES_STORE} from 'storage/preferences';
-
-export function useDisplaySettings(): DisplaySettings {
-  const {system} = useServices();
-  const preferences = useStore(PREFERENCES_STORE).value;
-  return useMemo(() => resolveDisplaySettings(preferences, system.getDisplayDefaults()), [preferences, system]);
-}
 
 /** Formats in the user's units. Times are in `timeZone`, which defaults to the device's. */
 export function useFormatter(timeZone?: string): Formatter {

@@ -3,8 +3,8 @@ import {useEffect, useEffectEvent, useMemo} from 'react';
 import {type Control, useForm} from 'react-hook-form';
 import {z} from 'zod';
 
-import {useAlertSettings} from 'hooks/useAlertSettings';
-import {useDisplaySettings} from 'hooks/useFormatter';
+import {useAlertSettings} from 'hooks/alerts/useAlertSettings';
+import {useDisplaySettings} from 'hooks/useDisplaySettings';
 import {useStore} from 'hooks/useStore';
 import {alertSettingsSchema} from 'storage/alertSettings';
 import {PREFERENCES_STORE} from 'storage/preferences';

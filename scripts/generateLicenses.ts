@@ -4,7 +4,7 @@ import {join} from 'node:path';
 
 import {rollup, sort} from 'd3-array';
 
-import type {LicenseCatalog, PackageNotice} from 'content/licenses';
+import type {LicenseCatalog, PackageNotice} from 'content/about/licenses';
 
 const OUTPUT_PATH = 'assets/data/licenses.json';
 const MAX_OUTPUT_BYTES = 60_000;

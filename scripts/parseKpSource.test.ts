@@ -1,6 +1,6 @@
 import {encodeKp} from 'domain/history/kpArchive';
 import {parseKpSource} from 'scripts/parseKpSource';
-import {createKpSourceLine, createKpSourceLines} from 'tests/createKpSource';
+import {createKpSourceLine, createKpSourceLines} from 'tests/history/createKpSource';
 
 /** Parses a source of three days in which `line` is line 3, the second day. */
 function parseWithLine(line) {

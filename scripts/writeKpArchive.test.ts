@@ -6,7 +6,7 @@ import {gzipSync} from 'node:zlib';
 import {encodeKp, getDayIndex} from 'domain/history/kpArchive';
 import {MIN_END_DATE} from 'scripts/parseKpSource';
 import {writeKpArchive} from 'scripts/writeKpArchive';
-import {createKpSourceLines} from 'tests/createKpSource';
+import {createKpSourceLines} from 'tests/history/createKpSource';
 
 const DAY_COUNT = getDayIndex(Date.parse(MIN_END_DATE)) + 1;
 const SOURCE_TEXT = createKpSourceLines(DAY_COUNT).join('\n');

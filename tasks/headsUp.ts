@@ -1,4 +1,4 @@
-import {composeHeadsUp} from 'content/notifications';
+import {composeHeadsUp} from 'content/alerts/notifications';
 import type {AlertEvent} from 'domain/alerts/event';
 import {computeHeadsUpKp, findHeadsUpTime, isNightExceptional, isNightUnderWay} from 'domain/alerts/headsUp';
 import {isInQuietHours} from 'domain/alerts/settings';

@@ -1,7 +1,7 @@
 import {groups} from 'd3-array';
 
 import {isKpAtLeast} from 'domain/kp';
-import {simulateNights} from 'tests/simulateNights';
+import {simulateNights} from 'tests/alerts/simulateNights';
 
 let checks;
 

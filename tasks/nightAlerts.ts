@@ -1,4 +1,4 @@
-import {composeNightAlert} from 'content/notifications';
+import {composeNightAlert} from 'content/alerts/notifications';
 import {selectAlertConditions} from 'domain/alerts/alertConditions';
 import type {AlertEvent} from 'domain/alerts/event';
 import {type AlertState, evaluateAlert} from 'domain/alerts/rules';

@@ -1,8 +1,8 @@
 import {UTCDateMini} from '@date-fns/utc/date/mini';
-import {format} from 'date-fns/format';
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 import {getTimezoneOffset} from 'date-fns-tz/getTimezoneOffset';
+import {format} from 'date-fns/format';
 
 import {DAY_MS} from 'utils/duration';
 
@@ -47,4 +47,12 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 
 export function formatIsoDate(date: IsoDate, pattern: string): string {
   return format(new UTCDateMini(Date.parse(date)), pattern);
+}
+
+/** A time of day is edited and formatted in this zone, which has no daylight-saving gap. */
+export const TIME_OF_DAY_ZONE = 'UTC';
+
+/** Returns an instant at which clocks in TIME_OF_DAY_ZONE show `timeOfDay` (`HH:mm`). */
+export function parseTimeOfDay(timeOfDay: string): number {
+  return parseZonedTime('2000-01-01', timeOfDay, TIME_OF_DAY_ZONE);
 }

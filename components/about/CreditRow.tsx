@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {ListRow} from 'components/content/ListRow';
 import {Icon, TouchTarget} from 'components/core';
-import type {DataCredit} from 'content/about';
+import type {DataCredit} from 'content/about/credits';
 import {useOpenUrl} from 'hooks/useOpenUrl';
 
 interface CreditRowProps {

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Column} from 'components/core';
 import {BodyText, SecondaryText} from 'components/text';
-import {PRIVACY_TERMS} from 'content/about';
+import {PRIVACY_TERMS} from 'content/about/privacy';
 
 export function PrivacyTerms(): ReactNode {
   return (

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {ActionButton} from 'components/content/ActionButton';
 import {Sheet} from 'components/content/Sheet';
 import {BodyText} from 'components/text';
-import {formatLensPosition} from 'content/camera';
+import {formatLensPosition} from 'content/camera/controls';
 import {useBusyAction} from 'hooks/useBusyAction';
 import {useStore} from 'hooks/useStore';
 import {useShowToast} from 'hooks/useToast';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {AuroraDirectionChip} from 'components/camera/AuroraDirectionChip';
 import {OverlayChip} from 'components/camera/OverlayChip';
 import {Row} from 'components/core';
-import type {CaptureOptionsHandle} from 'hooks/useCaptureOptions';
+import type {CaptureOptionsHandle} from 'hooks/camera/useCaptureOptions';
 
 const RAW_LABELS = {on: 'RAW on', off: 'RAW off', unsupported: 'No RAW'};
 

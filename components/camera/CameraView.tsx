@@ -12,11 +12,11 @@ import {ShutterButton} from 'components/camera/ShutterButton';
 import {Viewfinder} from 'components/camera/Viewfinder';
 import {Column, Row} from 'components/core';
 import {type ControlName, findPreset} from 'domain/exposure/request';
-import {useCameraSession} from 'hooks/useCameraSession';
-import {useCapture} from 'hooks/useCapture';
-import {useCaptureOptions} from 'hooks/useCaptureOptions';
+import {useCameraSession} from 'hooks/camera/useCameraSession';
+import {useCapture} from 'hooks/camera/useCapture';
+import {useCaptureOptions} from 'hooks/camera/useCaptureOptions';
+import {useExposure} from 'hooks/camera/useExposure';
 import {useConditions} from 'hooks/useConditions';
-import {useExposure} from 'hooks/useExposure';
 
 export function CameraView(): ReactNode {
   const {liveKp, visibility} = useConditions().conditions;

@@ -6,8 +6,8 @@ import {RoundButton} from 'components/content/RoundButton';
 import {TextButton} from 'components/content/TextButton';
 import {Column, Icon, Row} from 'components/core';
 import {BodyText, SecondaryText} from 'components/text';
-import {CAPTURE_PROBLEMS, type CaptureProblem} from 'content/capture';
-import type {CaptureHandle} from 'hooks/useCapture';
+import {CAPTURE_PROBLEMS, type CaptureProblem} from 'content/camera/capture';
+import type {CaptureHandle} from 'hooks/camera/useCapture';
 import {useOpenSettingsAction} from 'hooks/useOpenSettingsAction';
 import {CARD_PADDING, CARD_RADIUS, GAP} from 'theme/layout';
 

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 
 import {Column} from 'components/core';
 import {BodyText, TitleText} from 'components/text';
-import {describeProgress} from 'content/capture';
+import {describeProgress} from 'content/camera/capture';
 import type {CaptureProgress} from 'tasks/camera/captureControl';
 import {SCREEN_MARGIN} from 'theme/layout';
 

@@ -5,7 +5,7 @@ import type {ExposureSetup} from 'components/camera/exposureSetup';
 import {OverlayChip} from 'components/camera/OverlayChip';
 import {Column, Row} from 'components/core';
 import {CaptionText} from 'components/text';
-import {describeControlLimit} from 'content/camera';
+import {describeControlLimit} from 'content/camera/controls';
 import {useDisclosure} from 'hooks/useDisclosure';
 import type {CameraSession} from 'services/camera';
 import {CAMERA_COLORS} from 'theme/camera';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {LabeledValue} from 'components/camera/LabeledValue';
 import {Row} from 'components/core';
 import {RadioOption} from 'components/form/RadioOption';
-import {CONTROL_LABELS} from 'content/camera';
+import {CONTROL_LABELS} from 'content/camera/controls';
 import {CONTROL_NAMES, type ControlName} from 'domain/exposure/request';
 
 interface ControlSelectorProps {

@@ -7,7 +7,7 @@ import {Ruler, RULER_HEIGHT} from 'components/camera/Ruler';
 import {Skeleton} from 'components/content/Skeleton';
 import {Column} from 'components/core';
 import {SecondaryText} from 'components/text';
-import {CONTROL_LABELS, describeUnsupportedControl, formatControlValues} from 'content/camera';
+import {CONTROL_LABELS, describeUnsupportedControl, formatControlValues} from 'content/camera/controls';
 import {type ControlName, findPreset, type PresetName, PRESETS} from 'domain/exposure/request';
 import {findStopIndex, listStops} from 'domain/exposure/stops';
 import {GAP, SCREEN_MARGIN} from 'theme/layout';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Column} from 'components/core';
 import {SecondaryText} from 'components/text';
-import {describePlan, explainPlan} from 'content/camera';
+import {describePlan, explainPlan} from 'content/camera/controls';
 import type {CameraCapabilities, CapturePlan} from 'domain/exposure/plan';
 
 /** The button extends this far over the line above it, so both lines are one touch target. */

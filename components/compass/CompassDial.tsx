@@ -7,7 +7,7 @@ import {Column} from 'components/core';
 import {HeadingText} from 'components/text';
 import {describeBearing, formatCompassPoint} from 'content/direction';
 import {rotatePoint} from 'domain/map/projection';
-import type {HeadingStore} from 'hooks/useHeadingStore';
+import type {HeadingStore} from 'hooks/compass/useHeadingStore';
 import {PALETTE} from 'theme/colors';
 
 const CARDINAL_BEARINGS = [0, 90, 180, 270];

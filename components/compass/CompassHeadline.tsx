@@ -6,8 +6,8 @@ import {BodyText, TitleText} from 'components/text';
 import {describeTarget, describeTurn} from 'content/compass';
 import type {LookTarget} from 'domain/compass/lookTarget';
 import type {Verdict} from 'domain/verdict';
-import type {HeadingStore} from 'hooks/useHeadingStore';
-import {useTurnGuidance} from 'hooks/useTurnGuidance';
+import type {HeadingStore} from 'hooks/compass/useHeadingStore';
+import {useTurnGuidance} from 'hooks/compass/useTurnGuidance';
 
 interface CompassHeadlineProps {
   headingStore: HeadingStore;

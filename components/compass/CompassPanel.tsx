@@ -10,9 +10,9 @@ import {RetryNotice} from 'components/content/RetryNotice';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Column} from 'components/core';
 import {findLookTarget} from 'domain/compass/lookTarget';
+import {useHeadingStore} from 'hooks/compass/useHeadingStore';
+import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useConditions} from 'hooks/useConditions';
-import type {FeedStatus} from 'hooks/useFeedStatus';
-import {useHeadingStore} from 'hooks/useHeadingStore';
 import {SCREEN_MARGIN} from 'theme/layout';
 
 const MAX_DIAL_HEIGHT_FRACTION = 0.39;

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Notice} from 'components/content/Notice';
 import {SecondaryText} from 'components/text';
-import type {SensorStatus} from 'hooks/useHeadingStore';
+import type {SensorStatus} from 'hooks/compass/useHeadingStore';
 
 interface SensorHintProps {
   status: SensorStatus;

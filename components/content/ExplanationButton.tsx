@@ -4,7 +4,7 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import {Sheet} from 'components/content/Sheet';
 import {Icon, Row, TouchTarget} from 'components/core';
 import {BodyText, CaptionText} from 'components/text';
-import type {Explanation} from 'content/explanations';
+import type {Explanation} from 'content/explanation';
 import {useDisclosure} from 'hooks/useDisclosure';
 
 interface ExplanationButtonProps {

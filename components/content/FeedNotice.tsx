@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {RetryNotice} from 'components/content/RetryNotice';
-import type {FeedStatus} from 'hooks/useFeedStatus';
+import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useFormatter} from 'hooks/useFormatter';
 
 interface FeedNoticeProps {

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {MessageView} from 'components/content/MessageView';
 import {Column} from 'components/core';
-import type {FeedStatus} from 'hooks/useFeedStatus';
+import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {GAP} from 'theme/layout';
 
 interface FeedStateViewProps {

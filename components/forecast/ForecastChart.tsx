@@ -13,7 +13,7 @@ import {TouchReadout} from 'components/charts/TouchReadout';
 import {CloudStrip} from 'components/forecast/CloudStrip';
 import {KpPlot} from 'components/forecast/KpPlot';
 import {SectionHighlight} from 'components/forecast/SectionHighlight';
-import {describeForecastHour, formatNightTick, summarizeForecastChart} from 'content/forecast';
+import {describeForecastHour, formatNightTick, summarizeForecastChart} from 'content/forecast/nights';
 import type {Readout} from 'content/readout';
 import {computeForecastTimeline} from 'domain/forecastTimeline';
 import type {NightOutlook} from 'domain/outlook';

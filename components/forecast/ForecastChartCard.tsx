@@ -4,7 +4,7 @@ import {Card} from 'components/content/Card';
 import {MeasuredWidth} from 'components/core';
 import {ForecastChart} from 'components/forecast/ForecastChart';
 import {ForecastLegend} from 'components/forecast/ForecastLegend';
-import {describePeakNight} from 'content/forecast';
+import {describePeakNight} from 'content/forecast/nights';
 import type {NightOutlook} from 'domain/outlook';
 import {useConditions} from 'hooks/useConditions';
 

@@ -5,7 +5,7 @@ import {VerdictBadge} from 'components/content/VerdictBadge';
 import {Column, Row, Separator} from 'components/core';
 import {MoonIcon} from 'components/sky/MoonIcon';
 import {BodyText, CaptionText, SecondaryText} from 'components/text';
-import {describeNightDetails, describeNightWindow, formatNightName} from 'content/forecast';
+import {describeNightDetails, describeNightWindow, formatNightName} from 'content/forecast/nights';
 import type {NightOutlook} from 'domain/outlook';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';

@@ -4,9 +4,9 @@ import Svg, {Circle, Path, Rect} from 'react-native-svg';
 
 import {ChartLabel} from 'components/charts/ChartLabel';
 import {TouchReadout} from 'components/charts/TouchReadout';
+import {describeWindSegment, summarizeWindTransit} from 'content/forecast/windTransit';
 import {formatNumber, type Formatter} from 'content/format';
 import type {Readout} from 'content/readout';
-import {describeWindSegment, summarizeWindTransit} from 'content/windTransit';
 import type {WindSegment, WindTransit} from 'domain/windTransit';
 import {CHART_COLORS} from 'theme/charts';
 import {PALETTE} from 'theme/colors';

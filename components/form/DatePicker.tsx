@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {useDisplaySettings} from 'hooks/useFormatter';
+import {useDisplaySettings} from 'hooks/useDisplaySettings';
 import {useServices} from 'hooks/useServices';
 import type {DatePickerViewProps} from 'services/datePicker';
 import {clampValue} from 'utils/math';

@@ -8,7 +8,7 @@ import {Skeleton} from 'components/content/Skeleton';
 import {Column} from 'components/core';
 import {StormRow} from 'components/history/StormRow';
 import {FIRST_EVENT_YEAR, type TimelineEntry} from 'domain/history/storms';
-import type {FeedStatus} from 'hooks/useFeedStatus';
+import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 
 const SKELETON_ROW = (
   <Column accessible role="progressbar" aria-label="Loading storm reports" gap={9} paddingVertical={14}>

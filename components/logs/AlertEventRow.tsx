@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 
 import {Badge} from 'components/content/Badge';
 import {LogRow} from 'components/logs/LogRow';
-import {describeAlertOutcome} from 'content/logs';
-import {ALERT_LEVEL_NAMES} from 'content/notifications';
+import {describeAlertOutcome} from 'content/alerts/logs';
+import {ALERT_LEVEL_NAMES} from 'content/alerts/notifications';
 import type {AlertEvent} from 'domain/alerts/event';
 
 interface AlertEventRowProps {

@@ -5,7 +5,7 @@ import {MessageView, type MessageViewProps} from 'components/content/MessageView
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Skeleton} from 'components/content/Skeleton';
 import {StorageErrorView} from 'components/content/StorageErrorView';
-import {describeLogDate} from 'content/logs';
+import {describeLogDate} from 'content/alerts/logs';
 import {useNow} from 'hooks/useNow';
 import {useServices} from 'hooks/useServices';
 import {useStore} from 'hooks/useStore';

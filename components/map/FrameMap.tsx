@@ -8,8 +8,8 @@ import {FrameCache, getOvalKey} from 'domain/map/frameCache';
 import type {OvalFrame} from 'domain/map/frames';
 import type {Hemisphere} from 'domain/map/projection';
 import type {MapInsets} from 'domain/map/viewport';
+import type {MapDisplay} from 'hooks/map/useMapDisplay';
 import {useConditions} from 'hooks/useConditions';
-import type {MapDisplay} from 'hooks/useMapDisplay';
 import {useServices} from 'hooks/useServices';
 
 interface FrameMapProps {

@@ -4,7 +4,7 @@ import {Row} from 'components/core';
 import {MapButton} from 'components/map/MapButton';
 import {capitalizeText} from 'content/format';
 import {OPPOSITE_HEMISPHERES} from 'domain/map/projection';
-import type {MapDisplay} from 'hooks/useMapDisplay';
+import type {MapDisplay} from 'hooks/map/useMapDisplay';
 
 interface MapControlsProps {
   display: MapDisplay;

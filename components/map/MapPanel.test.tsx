@@ -4,10 +4,10 @@ import {View} from 'react-native';
 import {seedFeedCache} from 'dev/seedState';
 import * as polarPaths from 'domain/map/polarPaths';
 import {LAST_FRAME_INDEX, LAST_FREE_FRAME_INDEX, LIVE_FRAME_INDEX} from 'domain/map/timeline';
-import {PLAYBACK_INTERVAL_MS} from 'hooks/useOvalPlayer';
+import {PLAYBACK_INTERVAL_MS} from 'hooks/map/useOvalPlayer';
 import {restartServices} from 'tests/createTestServices';
+import {scrubToFrame} from 'tests/map/scrubToFrame';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
-import {scrubToFrame} from 'tests/scrubber';
 import {PALETTE} from 'theme/colors';
 
 async function openMap(settings = {}, scenarioChanges = {}) {

@@ -9,10 +9,10 @@ import {MapControls} from 'components/map/MapControls';
 import {PlayerCard} from 'components/map/PlayerCard';
 import {PlayerPlaceholder} from 'components/map/PlayerPlaceholder';
 import {LIVE_FRAME_INDEX} from 'domain/map/timeline';
-import type {FeedStatus} from 'hooks/useFeedStatus';
-import {useMapDisplay} from 'hooks/useMapDisplay';
-import {useOvalFrame} from 'hooks/useOvalFrame';
-import {useOvalPlayer} from 'hooks/useOvalPlayer';
+import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useMapDisplay} from 'hooks/map/useMapDisplay';
+import {useOvalFrame} from 'hooks/map/useOvalFrame';
+import {useOvalPlayer} from 'hooks/map/useOvalPlayer';
 import {GAP, MIN_TOUCH_SIZE, SCREEN_MARGIN} from 'theme/layout';
 
 /** Used until the card has been measured. */

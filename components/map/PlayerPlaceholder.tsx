@@ -4,7 +4,7 @@ import {ScrollView} from 'react-native';
 import {FeedStateView} from 'components/content/FeedStateView';
 import {Skeleton} from 'components/content/Skeleton';
 import {Row} from 'components/core';
-import type {FeedStatus} from 'hooks/useFeedStatus';
+import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {PALETTE} from 'theme/colors';
 import {CARD_PADDING, CARD_RADIUS, GAP, MIN_TOUCH_SIZE} from 'theme/layout';
 

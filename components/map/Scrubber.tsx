@@ -7,7 +7,7 @@ import {Column, createStepActionProps, Icon, Row, TouchTarget} from 'components/
 import {useScrubGesture} from 'components/map/useScrubGesture';
 import {CaptionText} from 'components/text';
 import {FREE_TRACK_FRACTION, LAST_FRAME_INDEX} from 'domain/map/timeline';
-import type {OvalPlayer} from 'hooks/useOvalPlayer';
+import type {OvalPlayer} from 'hooks/map/useOvalPlayer';
 import {applyAlpha, PALETTE} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/layout';
 import {clampValue} from 'utils/math';

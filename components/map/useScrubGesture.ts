@@ -4,7 +4,7 @@ import {clamp, Easing, type SharedValue, useSharedValue, withTiming} from 'react
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {convertToFrameIndex, convertToTrackFraction, LIVE_FRAME_INDEX} from 'domain/map/timeline';
-import {type OvalPlayer, PLAYBACK_INTERVAL_MS} from 'hooks/useOvalPlayer';
+import {type OvalPlayer, PLAYBACK_INTERVAL_MS} from 'hooks/map/useOvalPlayer';
 
 /** Frames are a few points apart, so a tap this near to the live frame selects it. */
 const LIVE_SNAP_FRAME_COUNT = 3;

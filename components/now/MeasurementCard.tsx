@@ -4,7 +4,7 @@ import {Sparkline} from 'components/charts/Sparkline';
 import {Row} from 'components/core';
 import {ReadingCard} from 'components/now/ReadingCard';
 import {CaptionText, SecondaryText, TitleText} from 'components/text';
-import type {Measurement} from 'content/measurements';
+import type {Measurement} from 'content/now/measurements';
 import type {ForecastSection} from 'routes';
 
 interface MeasurementCardProps {

@@ -12,7 +12,7 @@ import {
   describeLocalK,
   describeNewell,
   describeWindSpeed,
-} from 'content/measurements';
+} from 'content/now/measurements';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 import {GAP} from 'theme/layout';

@@ -6,7 +6,7 @@ import {Card} from 'components/content/Card';
 import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Column, Row, TouchTarget} from 'components/core';
 import {CaptionText} from 'components/text';
-import type {Explanation} from 'content/explanations';
+import type {Explanation} from 'content/explanation';
 import {formatAge} from 'content/format';
 import type {Reading} from 'domain/freshness';
 import {useConditions} from 'hooks/useConditions';

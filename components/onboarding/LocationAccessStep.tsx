@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {ActionButton} from 'components/content/ActionButton';
 import {OnboardingStep} from 'components/onboarding/OnboardingStep';
-import {useLocateDevice} from 'hooks/useLocateDevice';
+import {useLocateDevice} from 'hooks/location/useLocateDevice';
 import type {OnboardingScreenProps} from 'routes';
 
 export function LocationAccessStep({navigation}: OnboardingScreenProps<'locationAccess'>): ReactNode {

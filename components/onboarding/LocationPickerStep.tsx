@@ -5,7 +5,7 @@ import {ScrollContent} from 'components/content/ScrollContent';
 import {LocateFailureNotice} from 'components/location/LocateFailureNotice';
 import {LocationPicker} from 'components/location/LocationPicker';
 import type {NamedLocation} from 'domain/location';
-import {useLocations} from 'hooks/useLocations';
+import {useLocations} from 'hooks/location/useLocations';
 import type {OnboardingScreenProps} from 'routes';
 
 export function LocationPickerStep({navigation, route}: OnboardingScreenProps<'locationPicker'>): ReactNode {

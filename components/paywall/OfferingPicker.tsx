@@ -7,7 +7,7 @@ import {Column} from 'components/core';
 import {OfferingCard} from 'components/paywall/OfferingCard';
 import {CaptionText} from 'components/text';
 import {describeRenewalTerms, describeSaving, getAppStore} from 'content/paywall';
-import type {PurchaseHandle} from 'hooks/usePurchase';
+import type {PurchaseHandle} from 'hooks/paywall/usePurchase';
 import type {Offering} from 'services/billing';
 
 interface OfferingPickerProps {

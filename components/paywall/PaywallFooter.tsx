@@ -6,7 +6,7 @@ import {Sheet} from 'components/content/Sheet';
 import {TextButton} from 'components/content/TextButton';
 import {Column, Row} from 'components/core';
 import {CaptionText} from 'components/text';
-import {describeBackgroundLimits} from 'content/alertStatus';
+import {describeBackgroundLimits} from 'content/alerts/status';
 import {getAppStore} from 'content/paywall';
 import {useDisclosure} from 'hooks/useDisclosure';
 import {useOpenUrl} from 'hooks/useOpenUrl';

@@ -8,9 +8,9 @@ import {Column, type IconName} from 'components/core';
 import {OfferingPicker} from 'components/paywall/OfferingPicker';
 import {PaywallMessage} from 'components/paywall/PaywallMessage';
 import {PURCHASE_MESSAGES, type PurchaseOutcome} from 'content/paywall';
+import {useOfferings} from 'hooks/paywall/useOfferings';
+import type {PurchaseHandle} from 'hooks/paywall/usePurchase';
 import {useCloseScreen} from 'hooks/useCloseScreen';
-import {useOfferings} from 'hooks/useOfferings';
-import type {PurchaseHandle} from 'hooks/usePurchase';
 import type {ColorToken} from 'theme/colors';
 import {GAP} from 'theme/layout';
 

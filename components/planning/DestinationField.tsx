@@ -13,9 +13,9 @@ import {HeadingText} from 'components/text';
 import {describeArea} from 'content/location';
 import {formatDestination} from 'content/planning';
 import type {NamedLocation, SavedLocation} from 'domain/location';
+import {useLocations} from 'hooks/location/useLocations';
 import {useDisclosure} from 'hooks/useDisclosure';
 import {useFormatter} from 'hooks/useFormatter';
-import {useLocations} from 'hooks/useLocations';
 import {PALETTE} from 'theme/colors';
 import {SCREEN_MARGIN} from 'theme/layout';
 

@@ -12,7 +12,7 @@ import {getObserver} from 'domain/observer';
 import {computeStayOdds, type LevelOdds} from 'domain/planning/odds';
 import type {StayNight} from 'domain/planning/stay';
 import type {Verdict} from 'domain/verdict';
-import {useKpArchive} from 'hooks/useKpArchive';
+import {useKpArchive} from 'hooks/history/useKpArchive';
 import {VERDICT_COLORS} from 'theme/colors';
 import {GAP} from 'theme/layout';
 

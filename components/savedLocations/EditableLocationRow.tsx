@@ -7,8 +7,8 @@ import {LocationSummary} from 'components/savedLocations/LocationSummary';
 import {RenameLocationSheet} from 'components/savedLocations/RenameLocationSheet';
 import {findSelectedLocation, type SavedLocation} from 'domain/location';
 import {canDeleteLocation} from 'domain/savedLocations';
+import {useLocations} from 'hooks/location/useLocations';
 import {useDisclosure} from 'hooks/useDisclosure';
-import {useLocations} from 'hooks/useLocations';
 
 interface EditableLocationRowProps {
   location: SavedLocation;

@@ -2,7 +2,7 @@ import {type ReactNode, useState} from 'react';
 
 import {ActionButton} from 'components/content/ActionButton';
 import {LocateFailureNotice} from 'components/location/LocateFailureNotice';
-import {type LocateResult, useLocateDevice} from 'hooks/useLocateDevice';
+import {type LocateResult, useLocateDevice} from 'hooks/location/useLocateDevice';
 
 /** Adds and selects the entry that follows the device. */
 export function LocateButton(): ReactNode {

@@ -12,9 +12,9 @@ import {describeCloud} from 'content/sky';
 import {computeLiveVisibility} from 'domain/conditions';
 import type {SavedLocation} from 'domain/location';
 import {getObserver} from 'domain/observer';
+import {useCachedCloud} from 'hooks/feeds/useCachedCloud';
 import {useConditions} from 'hooks/useConditions';
 import {useHasLargeText} from 'hooks/useHasLargeText';
-import {useCachedCloud} from 'hooks/useSavedLocationFeeds';
 import {PALETTE} from 'theme/colors';
 import {GAP} from 'theme/layout';
 

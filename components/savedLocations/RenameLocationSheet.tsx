@@ -7,7 +7,7 @@ import {ActionButton} from 'components/content/ActionButton';
 import {FormSheet} from 'components/form/FormSheet';
 import {InputField} from 'components/form/InputField';
 import {MAX_LOCATION_NAME_LENGTH, type SavedLocation} from 'domain/location';
-import {useLocations} from 'hooks/useLocations';
+import {useLocations} from 'hooks/location/useLocations';
 import {countCodePoints} from 'utils/text';
 
 const nameFormSchema = z.object({

@@ -9,7 +9,7 @@ import {ScrollContent} from 'components/content/ScrollContent';
 import {Column} from 'components/core';
 import {Sky} from 'components/sky/Sky';
 import {SecondaryText, TitleText} from 'components/text';
-import {DATA_CREDITS, DATA_LICENSE} from 'content/about';
+import {DATA_CREDITS, DATA_LICENSE} from 'content/about/credits';
 import {version} from 'package.json';
 import {CARD_RADIUS, SCREEN_MARGIN} from 'theme/layout';
 

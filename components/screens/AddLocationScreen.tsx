@@ -6,8 +6,8 @@ import {ScrollContent} from 'components/content/ScrollContent';
 import {LocationPicker} from 'components/location/LocationPicker';
 import {MAX_SAVED_LOCATION_COUNT, type NamedLocation} from 'domain/location';
 import {canAddLocation} from 'domain/savedLocations';
+import {useLocations} from 'hooks/location/useLocations';
 import {useCloseScreen} from 'hooks/useCloseScreen';
-import {useLocations} from 'hooks/useLocations';
 
 export function AddLocationScreen(): ReactNode {
   const {locations, addLocation} = useLocations();

@@ -5,7 +5,7 @@ import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Screen} from 'components/content/Screen';
 import {AlertEventRow} from 'components/logs/AlertEventRow';
 import {LogList} from 'components/logs/LogList';
-import {ALERT_LOG_EXPLANATION, describeAlertReadings} from 'content/logs';
+import {ALERT_LOG_EXPLANATION, describeAlertReadings} from 'content/alerts/logs';
 import type {AlertEvent} from 'domain/alerts/event';
 import {useFormatter} from 'hooks/useFormatter';
 import type {RootScreenProps} from 'routes';

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {renderCamera, selectOption} from 'tests/camera/renderCamera';
 import {changeAppState, flushPendingWork, pressButton} from 'tests/renderApp';
-import {renderCamera, selectOption} from 'tests/renderCamera';
 
 /** Leaves a stack of four frames waiting for its third. */
 async function startStack(camera) {

@@ -5,10 +5,10 @@ import {VisibilityBadge} from 'components/content/VisibilityBadge';
 import {LogList} from 'components/logs/LogList';
 import {LogRow} from 'components/logs/LogRow';
 import {SecondaryText} from 'components/text';
-import {CHECK_TRIGGER_NAMES, describeCheck} from 'content/logs';
+import {CHECK_TRIGGER_NAMES, describeCheck} from 'content/alerts/logs';
 import {NORMAL_INTERVAL_MINUTES} from 'domain/alerts/cadence';
 import type {CheckRecord} from 'domain/alerts/event';
-import {useAlertCheck} from 'hooks/useAlertCheck';
+import {useAlertCheck} from 'hooks/alerts/useAlertCheck';
 import {useFormatter} from 'hooks/useFormatter';
 import {CHECK_HISTORY_STORE, MAX_LOG_ENTRY_COUNT} from 'storage/alertLog';
 

@@ -9,9 +9,9 @@ import {ScrollContent} from 'components/content/ScrollContent';
 import {Skeleton} from 'components/content/Skeleton';
 import {ForecastSections} from 'components/forecast/ForecastSections';
 import {SecondaryText} from 'components/text';
+import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useIsAwaitingDownload} from 'hooks/feeds/useIsAwaitingDownload';
 import {useConditions, useConditionsQueries} from 'hooks/useConditions';
-import {useFeedStatus} from 'hooks/useFeedStatus';
-import {useIsAwaitingDownload} from 'hooks/useIsAwaitingDownload';
 import type {RootScreenProps} from 'routes';
 
 const SKELETON = [320, 248, 186].map(height => <Skeleton key={height} height={height} />);

@@ -4,8 +4,8 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 
 import {refreshFeed} from 'network/feed';
 import {createStormEventsFeed} from 'network/stormEvents';
-import {createKpArchive} from 'tests/createKpArchive';
 import {restartServices} from 'tests/createTestServices';
+import {createKpArchive} from 'tests/history/createKpArchive';
 import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
 import {HOUR_MS} from 'utils/duration';
 

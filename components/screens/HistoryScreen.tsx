@@ -16,10 +16,10 @@ import {describeArchiveEnd, SAMPLE_ARCHIVE_NOTICE} from 'content/history';
 import {type CalendarMonth, clampMonth, getUtcMonth, summarizeYear} from 'domain/history/calendar';
 import {getUtcDate} from 'domain/history/kpArchive';
 import {buildStormTimeline, findRecordStorms} from 'domain/history/storms';
+import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useKpArchive} from 'hooks/history/useKpArchive';
+import {useStormEvents} from 'hooks/history/useStormEvents';
 import {useConditions} from 'hooks/useConditions';
-import {useFeedStatus} from 'hooks/useFeedStatus';
-import {useKpArchive} from 'hooks/useKpArchive';
-import {useStormEvents} from 'hooks/useStormEvents';
 
 export function HistoryScreen(): ReactNode {
   const {location, conditions} = useConditions();

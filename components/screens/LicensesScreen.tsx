@@ -5,7 +5,7 @@ import {ListRow} from 'components/content/ListRow';
 import {Screen} from 'components/content/Screen';
 import {Sheet} from 'components/content/Sheet';
 import {SecondaryText} from 'components/text';
-import {loadLicenseCatalog, type PackageNotice} from 'content/licenses';
+import {loadLicenseCatalog, type PackageNotice} from 'content/about/licenses';
 
 const LIST_HEADER = (
   <SecondaryText>Aurora Alert is built on the work of these projects. Tap one to read its licence.</SecondaryText>

@@ -15,12 +15,12 @@ import {LocationCard} from 'components/savedLocations/LocationCard';
 import {CaptionText, SecondaryText} from 'components/text';
 import {MAX_SAVED_LOCATION_COUNT, type SavedLocation} from 'domain/location';
 import {canDeleteLocation, countFixedLocations} from 'domain/savedLocations';
+import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useSavedLocationFeeds} from 'hooks/feeds/useSavedLocationFeeds';
+import {useLocations} from 'hooks/location/useLocations';
 import {useCloseScreen} from 'hooks/useCloseScreen';
 import {useConditions, useConditionsQueries} from 'hooks/useConditions';
 import {useDisclosure} from 'hooks/useDisclosure';
-import {useFeedStatus} from 'hooks/useFeedStatus';
-import {useLocations} from 'hooks/useLocations';
-import {useSavedLocationFeeds} from 'hooks/useSavedLocationFeeds';
 import type {RootScreenProps} from 'routes';
 import {GAP, SCREEN_MARGIN} from 'theme/layout';
 

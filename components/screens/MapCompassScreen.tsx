@@ -5,10 +5,10 @@ import {CompassPanel} from 'components/compass/CompassPanel';
 import {Column} from 'components/core';
 import {SegmentedControl, type SegmentOption} from 'components/form/SegmentedControl';
 import {MapPanel} from 'components/map/MapPanel';
+import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useOvalFeed} from 'hooks/feeds/useOvalFeed';
 import {useConditionsQueries} from 'hooks/useConditions';
-import {useFeedStatus} from 'hooks/useFeedStatus';
 import {useIsScreenActive} from 'hooks/useIsScreenActive';
-import {useOvalFeed} from 'hooks/useOvalFeed';
 import type {TabScreenProps} from 'routes';
 import {SCREEN_MARGIN} from 'theme/layout';
 

@@ -9,11 +9,11 @@ import {RED_TEXT} from 'components/nightWatch/textStyles';
 import {WatchConditions} from 'components/nightWatch/WatchConditions';
 import {WatchStatus} from 'components/nightWatch/WatchStatus';
 import {BodyText, SecondaryText, TitleText} from 'components/text';
+import {useNightWatchChecks} from 'hooks/alerts/useNightWatchChecks';
 import {useCloseScreen} from 'hooks/useCloseScreen';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 import {useIsScreenActive} from 'hooks/useIsScreenActive';
-import {useNightWatchChecks} from 'hooks/useNightWatchChecks';
 import {CARD_PADDING, CONTROL_RADIUS, GAP} from 'theme/layout';
 import {NIGHT_WATCH_COLORS} from 'theme/nightWatch';
 

@@ -14,8 +14,8 @@ import {MeasurementGrid} from 'components/now/MeasurementGrid';
 import {SubstormLink} from 'components/now/SubstormLink';
 import {TonightCard} from 'components/now/TonightCard';
 import {VerdictSummary} from 'components/now/VerdictSummary';
+import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useConditionsQueries} from 'hooks/useConditions';
-import {useFeedStatus} from 'hooks/useFeedStatus';
 
 const SKY_HEIGHT_FRACTION = 0.28;
 const MIN_SKY_HEIGHT = 190;

@@ -5,7 +5,7 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {LOCATIONS_STORE} from 'storage/locations';
-import {createKpArchive} from 'tests/createKpArchive';
+import {createKpArchive} from 'tests/history/createKpArchive';
 import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
 
 const ARCHIVE = createKpArchive('1935-12-31', {'1932-10-06': 9, '1933-10-10': 3, '1934-10-08': 4, '1935-10-05': 9});

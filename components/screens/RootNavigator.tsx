@@ -18,11 +18,11 @@ import {ShotScreen} from 'components/screens/ShotScreen';
 import {ShotsScreen} from 'components/screens/ShotsScreen';
 import {TabsNavigator} from 'components/screens/TabsNavigator';
 import {WidgetsScreen} from 'components/screens/WidgetsScreen';
-import {useDailyKpFeed} from 'hooks/useDailyKpFeed';
+import {useDailyKpFeed} from 'hooks/feeds/useDailyKpFeed';
+import {usePositionRefresh} from 'hooks/location/usePositionRefresh';
 import {useForegroundChecks} from 'hooks/useForegroundChecks';
 import {useLinking} from 'hooks/useLinking';
-import {usePositionRefresh} from 'hooks/usePositionRefresh';
-import {useWidgetUpdates} from 'hooks/useWidgetUpdates';
+import {useWidgetUpdates} from 'hooks/widgets/useWidgetUpdates';
 import type {RootParamList} from 'routes';
 import {NAVIGATION_THEME} from 'theme/navigation';
 

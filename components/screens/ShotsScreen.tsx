@@ -6,7 +6,7 @@ import {ScrollContent} from 'components/content/ScrollContent';
 import {Skeleton} from 'components/content/Skeleton';
 import {StorageErrorView} from 'components/content/StorageErrorView';
 import {ShotGrid} from 'components/shots/ShotGrid';
-import {useShotRecovery} from 'hooks/useShots';
+import {useShotRecovery} from 'hooks/camera/useShotRecovery';
 import {useStore} from 'hooks/useStore';
 import type {RootScreenProps} from 'routes';
 import {SHOTS_STORE} from 'storage/shots';

@@ -11,12 +11,12 @@ import {Skeleton} from 'components/content/Skeleton';
 import {FieldCard} from 'components/substorm/FieldCard';
 import {PhaseCard} from 'components/substorm/PhaseCard';
 import {PressureCard} from 'components/substorm/PressureCard';
-import {describeCoverageGap, SUBSTORM_EXPLANATION} from 'content/substorm';
+import {describeCoverageGap, SUBSTORM_EXPLANATION} from 'content/substorm/phase';
+import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useGoesFeeds} from 'hooks/feeds/useGoesFeeds';
+import {useIsAwaitingDownload} from 'hooks/feeds/useIsAwaitingDownload';
 import {useConditions, useConditionsQueries} from 'hooks/useConditions';
-import {useFeedStatus} from 'hooks/useFeedStatus';
 import {useFormatter} from 'hooks/useFormatter';
-import {useGoesFeeds} from 'hooks/useGoesFeeds';
-import {useIsAwaitingDownload} from 'hooks/useIsAwaitingDownload';
 import {useIsScreenActive} from 'hooks/useIsScreenActive';
 
 const SKELETON = [206, 130, 272].map(height => <Skeleton key={height} height={height} />);

@@ -4,12 +4,12 @@ import {Card} from 'components/content/Card';
 import {TextButton} from 'components/content/TextButton';
 import {Column, Icon, type IconName, Row, Separator} from 'components/core';
 import {BodyText, SecondaryText} from 'components/text';
-import {describeLastBackgroundCheck} from 'content/alertStatus';
+import {describeLastBackgroundCheck} from 'content/alerts/status';
 import type {AlertReadiness} from 'domain/alertBlockers';
-import {useAlertStatus} from 'hooks/useAlertStatus';
+import {useAlertStatus} from 'hooks/alerts/useAlertStatus';
+import {useTestAlert} from 'hooks/alerts/useTestAlert';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
-import {useTestAlert} from 'hooks/useTestAlert';
 import type {ColorToken} from 'theme/colors';
 import {GAP} from 'theme/layout';
 

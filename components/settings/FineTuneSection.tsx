@@ -6,7 +6,7 @@ import {ListSection} from 'components/content/ListSection';
 import {SwitchField} from 'components/form/SwitchField';
 import {QuietHoursFields} from 'components/settings/QuietHoursFields';
 import {ThresholdFields} from 'components/settings/ThresholdFields';
-import {describeAutomaticThreshold, QUIET_HOURS_TEXT, STORM_MODE_TEXT} from 'content/settings';
+import {describeAutomaticThreshold, QUIET_HOURS_TEXT, STORM_MODE_TEXT} from 'content/alerts/settings';
 import {useConditions} from 'hooks/useConditions';
 import {useIsPro} from 'hooks/useIsPro';
 import type {SettingsControl} from 'hooks/useSettingsForm';

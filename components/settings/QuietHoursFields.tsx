@@ -6,13 +6,12 @@ import {Column, TouchTarget} from 'components/core';
 import {DatePicker} from 'components/form/DatePicker';
 import {SwitchField} from 'components/form/SwitchField';
 import {CaptionText, HeadingText, SecondaryText} from 'components/text';
-import {parseTimeOfDay, TIME_OF_DAY_ZONE} from 'content/alertStatus';
-import {QUIET_HOURS_TEXT} from 'content/settings';
+import {QUIET_HOURS_TEXT} from 'content/alerts/settings';
 import {useDisclosure} from 'hooks/useDisclosure';
 import {useFormatter} from 'hooks/useFormatter';
 import type {SettingsControl} from 'hooks/useSettingsForm';
 import {CONTROL_RADIUS} from 'theme/layout';
-import {formatZonedTime} from 'utils/timeZone';
+import {formatZonedTime, parseTimeOfDay, TIME_OF_DAY_ZONE} from 'utils/timeZone';
 
 interface TimeOfDayButtonProps {
   label: string;

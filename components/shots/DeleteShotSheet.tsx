@@ -4,8 +4,8 @@ import {ActionButton} from 'components/content/ActionButton';
 import {Sheet} from 'components/content/Sheet';
 import {BodyText} from 'components/text';
 import type {Shot} from 'domain/shot';
+import {useShotActions} from 'hooks/camera/useShotActions';
 import {useBusyAction} from 'hooks/useBusyAction';
-import {useShotActions} from 'hooks/useShots';
 
 interface DeleteShotSheetProps {
   shot: Shot;

@@ -7,7 +7,7 @@ import {ActionButton} from 'components/content/ActionButton';
 import {FormSheet} from 'components/form/FormSheet';
 import {InputField} from 'components/form/InputField';
 import {MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, type Shot} from 'domain/shot';
-import {useShotActions} from 'hooks/useShots';
+import {useShotActions} from 'hooks/camera/useShotActions';
 import {countCodePoints} from 'utils/text';
 
 function createTextSchema(maxLength: number): z.ZodString {

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 
 import {Notice} from 'components/content/Notice';
 import type {Shot} from 'domain/shot';
+import {useShotActions} from 'hooks/camera/useShotActions';
 import {useBusyAction} from 'hooks/useBusyAction';
 import {useOpenSettingsAction} from 'hooks/useOpenSettingsAction';
 import {usePermission} from 'hooks/usePermission';
 import {useServices} from 'hooks/useServices';
-import {useShotActions} from 'hooks/useShots';
 import {useShowToast} from 'hooks/useToast';
 
 interface GalleryNoticeProps {

@@ -12,7 +12,7 @@ import {GalleryNotice} from 'components/shots/GalleryNotice';
 import {ShotPhoto} from 'components/shots/ShotPhoto';
 import {ShotSettingsCard} from 'components/shots/ShotSettingsCard';
 import {BodyText, HeadingText, SecondaryText} from 'components/text';
-import {getShotTitle} from 'content/shots';
+import {getShotTitle} from 'content/camera/shots';
 import {listUnexportedFiles, type Shot} from 'domain/shot';
 import {useDisclosure} from 'hooks/useDisclosure';
 import {useFormatter} from 'hooks/useFormatter';

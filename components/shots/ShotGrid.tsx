@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from 'components/core';
 import {ShotTile, TILE_MARGIN} from 'components/shots/ShotTile';
 import {BodyText, SecondaryText} from 'components/text';
-import {groupShots, type ShotGroup} from 'content/shots';
+import {groupShots, type ShotGroup} from 'content/camera/shots';
 import type {Shot} from 'domain/shot';
 import {useFormatter} from 'hooks/useFormatter';
 import {useServices} from 'hooks/useServices';

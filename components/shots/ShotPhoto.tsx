@@ -6,7 +6,7 @@ import {Notice} from 'components/content/Notice';
 import {Column, Icon, TouchTarget} from 'components/core';
 import {PhotoViewer} from 'components/shots/PhotoViewer';
 import {ShotThumbnail} from 'components/shots/ShotThumbnail';
-import {getShotTitle} from 'content/shots';
+import {getShotTitle} from 'content/camera/shots';
 import type {Shot} from 'domain/shot';
 import {useDisclosure} from 'hooks/useDisclosure';
 import {useServices} from 'hooks/useServices';

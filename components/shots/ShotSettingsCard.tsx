@@ -4,9 +4,9 @@ import {LabeledValue} from 'components/camera/LabeledValue';
 import {Card} from 'components/content/Card';
 import {Row, Separator} from 'components/core';
 import {SecondaryText} from 'components/text';
-import {CONTROL_LABELS, formatExposure, formatIso, formatWhiteBalance} from 'content/camera';
+import {CONTROL_LABELS, formatExposure, formatIso, formatWhiteBalance} from 'content/camera/controls';
+import {describeShotMethod} from 'content/camera/shots';
 import {formatKp, MISSING_VALUE} from 'content/format';
-import {describeShotMethod} from 'content/shots';
 import type {Shot} from 'domain/shot';
 
 interface ShotSettingsCardProps {

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {Column, TouchTarget} from 'components/core';
 import {ShotThumbnail} from 'components/shots/ShotThumbnail';
 import {CaptionText} from 'components/text';
-import {getShotTitle} from 'content/shots';
+import {getShotTitle} from 'content/camera/shots';
 import type {Shot} from 'domain/shot';
 import type {RootNavigation} from 'routes';
 import {CAMERA_COLORS} from 'theme/camera';

@@ -4,7 +4,7 @@ import {Card} from 'components/content/Card';
 import {Icon, MeasuredWidth, Row} from 'components/core';
 import {FieldChart} from 'components/substorm/FieldChart';
 import {CaptionText} from 'components/text';
-import {describeField} from 'content/magnetometer';
+import {describeField} from 'content/substorm/magnetometer';
 import {computeSubstormTimeline} from 'domain/substormTimeline';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';

@@ -6,7 +6,7 @@ import {Column, Row} from 'components/core';
 import {PhaseTrack} from 'components/substorm/PhaseTrack';
 import {CaptionText, SecondaryText, TitleText} from 'components/text';
 import {formatAge} from 'content/format';
-import {composeSubstormAdvice, describePhase} from 'content/substorm';
+import {composeSubstormAdvice, describePhase} from 'content/substorm/phase';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 import {SUBSTORM_PHASE_COLORS} from 'theme/colors';

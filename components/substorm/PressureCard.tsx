@@ -5,7 +5,7 @@ import {Column} from 'components/core';
 import {PressureDial} from 'components/substorm/PressureDial';
 import {CaptionText, HeadingText, SecondaryText} from 'components/text';
 import {formatNumber} from 'content/format';
-import {describePressure} from 'content/pressure';
+import {describePressure} from 'content/substorm/pressure';
 import {useConditions} from 'hooks/useConditions';
 import {useHasLargeText} from 'hooks/useHasLargeText';
 

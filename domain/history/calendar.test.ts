@@ -1,5 +1,5 @@
 import {addMonths, clampMonth, FIRST_MONTH, readMonth, summarizeYear} from 'domain/history/calendar';
-import {createKpArchive} from 'tests/createKpArchive';
+import {createKpArchive} from 'tests/history/createKpArchive';
 
 const TODAY = '2026-10-06';
 const LAST_MONTH = {year: 2026, monthIndex: 9};

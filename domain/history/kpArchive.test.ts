@@ -1,6 +1,6 @@
 import {encodeKp, extendArchive, getDayDate, getDayIndex, readMaxKp} from 'domain/history/kpArchive';
 import {KP_VALUES} from 'domain/kp';
-import {createKpArchive} from 'tests/createKpArchive';
+import {createKpArchive} from 'tests/history/createKpArchive';
 
 function decodeDays({days}) {
   return [...days].map((_character, dayIndex) => readMaxKp(days, dayIndex));

@@ -1,5 +1,5 @@
 import {buildStormTimeline, findRecordStorms, splitMonth} from 'domain/history/storms';
-import {createKpArchive} from 'tests/createKpArchive';
+import {createKpArchive} from 'tests/history/createKpArchive';
 
 it.each([
   [1, '2024-02', 29],

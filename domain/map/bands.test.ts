@@ -4,7 +4,7 @@ import {computeSunMagLon} from 'domain/geomagnetic';
 import {computeGridBands, computeModelBands} from 'domain/map/bands';
 import {HEMISPHERES} from 'domain/map/projection';
 import {createModelSampler, findNearestCell, getCellIndex, GRID_CELL_COUNT} from 'domain/oval';
-import {isInsideBand} from 'tests/mapGeometry';
+import {isInsideBand} from 'tests/map/geometry';
 
 const TIME = Date.parse('2026-10-06T03:41Z');
 

@@ -5,7 +5,7 @@ import {HEMISPHERES} from 'domain/map/projection';
 import {createBandStrips, createDaySideStrips} from 'domain/map/strips';
 import {getCellIndex, GRID_CELL_COUNT} from 'domain/oval';
 import {computeSunAltitude} from 'domain/sky';
-import {createStripCounter, isInsideBand, measureStripWidth} from 'tests/mapGeometry';
+import {createStripCounter, isInsideBand, measureStripWidth} from 'tests/map/geometry';
 
 const TIME = Date.parse('2026-10-06T11:00Z');
 const POSITIONS = cross(range(-83.5, 84, 3), range(-179.5, 180, 359 / 30), (lat, lon) => ({lat, lon: lon + 0.01}));

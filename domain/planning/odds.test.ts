@@ -5,7 +5,7 @@ import {getObserver} from 'domain/observer';
 import {computeStayOdds, findLowestOverheadKp, findNightDayIndex} from 'domain/planning/odds';
 import {computeStayNights} from 'domain/planning/stay';
 import {computeVisibility} from 'domain/visibility';
-import {createKpArchive} from 'tests/createKpArchive';
+import {createKpArchive} from 'tests/history/createKpArchive';
 
 const {tromso, edinburgh, duluth, hobart} = SAMPLE_LOCATIONS;
 const MIAMI = {lat: 25.77, lon: -80.19, timeZone: 'America/New_York'};

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
+import {runCheckSequence} from 'tests/alerts/runCheckSequence';
 import {createAppServices, renderApp} from 'tests/renderApp';
-import {runCheckSequence} from 'tests/runCheckSequence';
 
 it('acceptance check 4: a Visible verdict under 90% cloud sends nothing and is logged as suppressed', async () => {
   const services = await createAppServices({}, {getCloud: () => 90});

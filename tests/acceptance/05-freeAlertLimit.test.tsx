@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
+import {runCheckSequence} from 'tests/alerts/runCheckSequence';
 import {createAppServices, renderApp} from 'tests/renderApp';
-import {runCheckSequence} from 'tests/runCheckSequence';
 
 it('acceptance check 5: a free user gets only the first of two rises to Visible in one night', async () => {
   const services = await createAppServices({subscription: 'free'});

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
+import {runCheckSequence} from 'tests/alerts/runCheckSequence';
 import {createAppServices, renderApp} from 'tests/renderApp';
-import {runCheckSequence} from 'tests/runCheckSequence';
 
 it('acceptance check 6: a Pro user gets one alert for each step from Kp 4 to 5 to 6', async () => {
   const services = await createAppServices({subscription: 'pro'});

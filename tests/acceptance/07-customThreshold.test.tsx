@@ -3,8 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {computeMagLat} from 'domain/dipole';
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
+import {runCheckSequence} from 'tests/alerts/runCheckSequence';
 import {createAppServices, renderApp} from 'tests/renderApp';
-import {runCheckSequence} from 'tests/runCheckSequence';
 import {updateStore} from 'tests/updateStore';
 
 const DERBY = {...SAMPLE_LOCATIONS.edinburgh, name: 'Derby', region: 'England, United Kingdom', lat: 52.95, lon: -1.48};

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
+import {runCheckSequence} from 'tests/alerts/runCheckSequence';
 import {createAppServices, renderApp} from 'tests/renderApp';
-import {runCheckSequence} from 'tests/runCheckSequence';
 import {updateStore} from 'tests/updateStore';
 
 it('acceptance check 8: a GO event at 01:00 in quiet hours from 23:00 to 06:00 is logged but silent', async () => {

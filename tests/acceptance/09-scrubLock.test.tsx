@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {LAST_FRAME_INDEX} from 'domain/map/timeline';
+import {scrubToFrame} from 'tests/map/scrubToFrame';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
-import {scrubToFrame} from 'tests/scrubber';
 
 it('acceptance check 9: scrubbing past +1 h shows a lock that leads to Paywall, and a purchase unlocks 72 h', async () => {
   await renderApp(await createAppServices(), 'map');

@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {createKpArchive} from 'tests/createKpArchive';
+import {createKpArchive} from 'tests/history/createKpArchive';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
 
 it('acceptance check 12: offline, three taps select 1932 and the daily maximum Kp chart renders', async () => {

@@ -1,7 +1,7 @@
 import {spawnSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 
-import {findSyntaxErrors} from 'tests/findSyntaxErrors';
+import {findSyntaxErrors} from 'tests/native/findSyntaxErrors';
 
 const CAMERA_PACKAGE = 'react-native-vision-camera';
 const GALLERY_PACKAGE = '@react-native-camera-roll/camera-roll';

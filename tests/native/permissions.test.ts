@@ -1,6 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 
-import {findSyntaxErrors} from 'tests/findSyntaxErrors';
+import {findSyntaxErrors} from 'tests/native/findSyntaxErrors';
 import {readAndroidManifest, readPlist} from 'tests/native/nativeProject';
 
 async function listPermissions(isRemoved) {

@@ -2,7 +2,7 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 
 import {XML} from 'expo/config-plugins';
 
-import {findSyntaxErrors} from 'tests/findSyntaxErrors';
+import {findSyntaxErrors} from 'tests/native/findSyntaxErrors';
 import {readAndroidManifest, readPlist} from 'tests/native/nativeProject';
 import {MINUTE_MS} from 'utils/duration';
 import {APP_GROUP} from 'widgets/appGroup';

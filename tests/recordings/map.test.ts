@@ -10,7 +10,7 @@ import {getCellIndex} from 'domain/oval';
 import {computeDestination} from 'domain/sphere';
 import {computeVisibility} from 'domain/visibility';
 import {parseOvalGrid} from 'network/oval';
-import {createStripCounter, isInsideBand, measureStripWidth} from 'tests/mapGeometry';
+import {createStripCounter, isInsideBand, measureStripWidth} from 'tests/map/geometry';
 import {readRecording} from 'tests/recordings/recordings';
 
 const SNAPSHOT_NAMES = [

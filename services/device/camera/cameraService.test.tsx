@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import {getDefaultCameraDevice, VisionCamera} from 'react-native-vision-camera';
 
 import {createDeviceCamera} from 'services/device/camera/cameraService';
-import {createNativeCameraMock} from 'tests/createNativeCameraMock';
+import {createNativeCameraMock} from 'tests/camera/createNativeCameraMock';
 
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: {},

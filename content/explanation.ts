@@ -1,0 +1,5 @@
+/** The text of the sheet that an ExplanationButton opens. */
+export interface Explanation {
+  title: string;
+  paragraphs: string[];
+}

@@ -1,6 +1,0 @@
-import {type FeedQuery, useFeed} from 'hooks/useFeed';
-import {dailyKpFeed, type RecentDay} from 'network/dailyKp';
-
-export function useDailyKpFeed(): FeedQuery<RecentDay[]> {
-  return useFeed(dailyKpFeed);
-}

@@ -1,7 +1,0 @@
-import type {OvalGrid} from 'domain/oval';
-import {type FeedQuery, useFeed} from 'hooks/useFeed';
-import {ovalFeed} from 'network/oval';
-
-export function useOvalFeed(isEnabled: boolean): FeedQuery<OvalGrid> {
-  return useFeed(ovalFeed, isEnabled);
-}
