@@ -2,7 +2,7 @@ import {describeBearing} from 'content/direction';
 import type {LookTarget} from 'domain/compass/lookTarget';
 import type {Verdict} from 'domain/verdict';
 
-export interface TargetText {
+interface TargetText {
   title: string;
   detail: string;
 }

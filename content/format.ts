@@ -17,7 +17,7 @@ export interface DisplaySettings {
   timeFormat: '24h' | '12h';
 }
 
-export interface FormatterOptions extends DisplaySettings {
+interface FormatterOptions extends DisplaySettings {
   timeZone: string;
   deviceTimeZone: string;
   currentTime: number;
@@ -56,7 +56,7 @@ export function formatNumber(value: number | null | undefined, digitCount = 0): 
     : roundToDigits(value, digitCount).toFixed(digitCount).replace('-', '−');
 }
 
-export function formatSignedNumber(value: number | null | undefined, digitCount = 0): string {
+function formatSignedNumber(value: number | null | undefined, digitCount = 0): string {
   return (roundToDigits(value ?? 0, digitCount) > 0 ? '+' : '') + formatNumber(value, digitCount);
 }
 

@@ -14,7 +14,7 @@ export const MAP_EXPLANATION: Explanation = {
   ],
 };
 
-export interface FrameText {
+interface FrameText {
   title: string;
   /** Shown after `title`. Empty when there is nothing to add. */
   detail: string;

@@ -14,7 +14,7 @@ export type PurchaseOutcome = keyof typeof PURCHASE_MESSAGES;
 
 export const PERIOD_TEXT = {annual: {name: 'Annual', unit: 'year'}, monthly: {name: 'Monthly', unit: 'month'}};
 
-export interface AppStore {
+interface AppStore {
   name: string;
   subscriptionsUrl: string;
   termsUrl: string;

@@ -1,10 +1,10 @@
-import {createFormatter} from 'content/format';
 import {composeOddsTitle, describeNightSky, describeOddsBasis, describeSimulation} from 'content/planning';
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {computeStayNights} from 'domain/planning/stay';
+import {createTestFormatter} from 'tests/createConditions';
 
 const {tromso} = SAMPLE_LOCATIONS;
-const formatter = createFormatter({units: 'metric', timeFormat: '24h', timeZone: tromso.timeZone});
+const formatter = createTestFormatter({timeZone: tromso.timeZone});
 
 it.each([
   ['2027-06-21', tromso.lat, /^Midnight sun: no darkness\./],

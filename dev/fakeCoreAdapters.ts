@@ -13,7 +13,7 @@ import {createHttpStub} from 'dev/providers/httpStub';
 import type {KeyValueStorage} from 'services/keyValueStorage';
 import type {CoreAdapters, SharedState} from 'services/services';
 
-export interface FakeCoreAdapters extends Omit<CoreAdapters, keyof FakeWidgetAdapters>, FakeWidgetAdapters {
+interface FakeCoreAdapters extends Omit<CoreAdapters, keyof FakeWidgetAdapters>, FakeWidgetAdapters {
   devState: DevState;
   providers: FakeProviders;
   clock: FakeClock;

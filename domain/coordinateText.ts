@@ -3,7 +3,7 @@ import type {Coordinates} from 'domain/sphere';
 
 export type Axis = keyof Coordinates;
 export type CoordinateProblem = 'empty' | 'unreadable' | 'outOfRange' | 'wrongHemisphere' | 'conflictingSign';
-export type CoordinateResult = {degrees: number} | {problem: CoordinateProblem};
+type CoordinateResult = {degrees: number} | {problem: CoordinateProblem};
 
 export const AXES = {lat: {maxDegrees: 90, hemispheres: 'NS'}, lon: {maxDegrees: 180, hemispheres: 'EW'}};
 

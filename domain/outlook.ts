@@ -27,7 +27,7 @@ export interface OutlookHour extends Interval {
   moon: Moon;
 }
 
-export interface ViewingWindow extends Interval {
+interface ViewingWindow extends Interval {
   verdict: Verdict;
   meanCloud: number | null;
 }

@@ -54,7 +54,7 @@ export function findBrightestSector(sectorIntensity: number[], poleBearing: numb
 }
 
 /** Returns the angle above the horizon of aurora at a great-circle `distance` in degrees. */
-export function computeElevationAt(distance: number): number {
+function computeElevationAt(distance: number): number {
   const radiusKm = EARTH_RADIUS_KM + AURORA_ALTITUDE_KM;
   return computeArctangent(radiusKm * computeCosine(distance) - EARTH_RADIUS_KM, radiusKm * computeSine(distance));
 }

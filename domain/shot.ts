@@ -10,7 +10,7 @@ const PHOTO_FILE_PATTERN = /^aurora_(\d{1,14})_([\w-]+)\.jpg$/;
 type FileExtension = 'jpg' | 'thumbnail.jpg' | 'dng';
 
 /** A null value is one that the camera chose itself. */
-export interface ShotSettings {
+interface ShotSettings {
   /** The total of all frames. */
   exposureS: number | null;
   frameCount: number;

@@ -21,7 +21,7 @@ export interface KpThresholds {
   possibleKp: number;
 }
 
-export interface VerdictInput {
+interface VerdictInput {
   cellProbability: number;
   viewProbability: number;
   kp: number | null;

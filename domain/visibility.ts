@@ -5,7 +5,7 @@ import {computeSectorElevation, computeSectorIntensity, findBrightestSector, SEC
 import {isDarkAt} from 'domain/sky';
 import {decideVerdict, type Verdict} from 'domain/verdict';
 
-export interface VisibilityInput {
+interface VisibilityInput {
   observer: Observer;
   time: number;
   /** A usable Kp, or null. It drives the model when `grid` is absent. */

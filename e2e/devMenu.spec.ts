@@ -2,9 +2,9 @@ import {expect, test} from 'e2e/fixtures';
 
 test('the developer menu switches the scenario', async ({app, page}) => {
   await app.openPath('/now', {overlay: true});
-  await page.getByRole('button', {name: 'Sample data'}).click();
+  await app.pressButton('Sample data');
   await app.saveScreenshot('dev-menu');
-  await page.getByRole('radio', {name: 'Southern hemisphere'}).click();
+  await app.selectOption('Southern hemisphere');
   await expect(page.getByText('Hobart', {exact: true})).toBeVisible();
 });
 

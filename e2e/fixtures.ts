@@ -29,6 +29,16 @@ function createAppDriver(page, project) {
       await page.goto(url.href);
     },
 
+    /** `name` is a pattern, or a part of the accessible name unless `options.exact` is true. */
+    async pressButton(name, options = {}) {
+      await page.getByRole('button', {name, ...options}).click();
+    },
+
+    /** The parameters are those of pressButton. */
+    async selectOption(name, options = {}) {
+      await page.getByRole('radio', {name, ...options}).click();
+    },
+
     async saveScreenshot(name) {
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({path: `screenshots/${project.name}/${name}.png`, animations: 'disabled'});

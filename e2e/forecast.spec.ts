@@ -40,7 +40,7 @@ for (const {card, section} of [
     // Without Reduce Motion, a screenshot fast-forwards the highlight to its transparent end.
     await page.emulateMedia({reducedMotion: 'reduce'});
     await app.openPath('/now');
-    await page.getByRole('button', {name: new RegExp(`^${card}: \\d`)}).click();
+    await app.pressButton(new RegExp(`^${card}: \\d`));
     await expect(page.getByTestId(`highlight-${section}`)).toBeInViewport({ratio: 1});
     await app.saveScreenshot(`forecast-section-${section}`);
   });

@@ -7,10 +7,10 @@ const STATES = [
   {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Loading recent days'},
 ];
 
-async function chooseOptions(page, ...labels) {
-  await page.getByRole('button', {name: 'choose month and year'}).click();
+async function chooseOptions(app, ...labels) {
+  await app.pressButton('choose month and year');
   for (const name of labels) {
-    await page.getByRole('radio', {name, exact: true}).click();
+    await app.selectOption(name, {exact: true});
   }
 }
 
@@ -22,7 +22,7 @@ test('History opens at the current month', async ({app, page}) => {
 
 test('History in May 2024 @layout', async ({app, page}) => {
   await app.openPath('/history');
-  await chooseOptions(page, 'May', '2024');
+  await chooseOptions(app, 'May', '2024');
   await expect(page.getByRole('heading', {name: 'May 2024'})).toBeVisible();
   await app.saveScreenshot('history');
   await page.getByTestId('month-chart').click({position: {x: 120, y: 80}});
@@ -34,9 +34,9 @@ test('History in May 2024 @layout', async ({app, page}) => {
 
 test('History reaches 1932 in three taps @layout', async ({app, page}) => {
   await app.openPath('/history');
-  await chooseOptions(page, '1930s');
+  await chooseOptions(app, '1930s');
   await app.saveScreenshot('history-picker');
-  await page.getByRole('radio', {name: '1932'}).click();
+  await app.selectOption('1932');
   await expect(page.getByRole('heading', {name: 'October 1932'})).toBeVisible();
   await app.scrollToEnd();
   await app.saveScreenshot('history-1932');
@@ -44,7 +44,7 @@ test('History reaches 1932 in three taps @layout', async ({app, page}) => {
 
 test('History selects the month under a tap on the calendar', async ({app, page}) => {
   await app.openPath('/history');
-  await chooseOptions(page, '2000s', '2009');
+  await chooseOptions(app, '2000s', '2009');
   await page.getByTestId('year-calendar').click({position: {x: 150, y: 196}});
   await expect(page.getByRole('heading', {name: 'December 2009'})).toBeVisible();
   await app.scrollToEnd();

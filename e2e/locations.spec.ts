@@ -22,28 +22,28 @@ test('Locations: compare, rename and delete @layout', async ({app, page}) => {
   await app.openPath('/locations');
   await expect(page.getByRole('radio', {name: /Hobart.*Cloud \d+%/})).toBeVisible();
   await app.saveScreenshot('locations');
-  await page.getByRole('button', {name: 'Edit'}).click();
+  await app.pressButton('Edit');
   await app.saveScreenshot('locations-edit');
 
-  await page.getByRole('button', {name: 'Rename Thompson'}).click();
+  await app.pressButton('Rename Thompson');
   await page.getByRole('textbox', {name: 'Name'}).fill('A very long name '.repeat(4));
   await expect(page.getByText('A name can have up to 60 characters.')).toBeVisible();
   await app.saveScreenshot('locations-rename');
-  await page.getByRole('button', {name: 'Close'}).click();
+  await app.pressButton('Close');
   await app.saveScreenshot('locations-discard');
-  await page.getByRole('button', {name: 'Discard'}).click();
+  await app.pressButton('Discard');
 
-  await page.getByRole('button', {name: 'Delete Duluth'}).click();
+  await app.pressButton('Delete Duluth');
   await app.saveScreenshot('locations-delete');
 });
 
 test('Locations: denied location access', async ({app, page}) => {
   await seedStores(page, {locations: LOCATIONS.slice(0, 1)});
   await app.openPath('/locations', {locationPermission: 'denied'});
-  await page.getByRole('button', {name: 'Edit'}).click();
-  await page.getByRole('button', {name: 'Delete Duluth'}).click();
-  await page.getByRole('button', {name: 'Delete', exact: true}).click();
-  await page.getByRole('button', {name: 'Use my location'}).click();
+  await app.pressButton('Edit');
+  await app.pressButton('Delete Duluth');
+  await app.pressButton('Delete', {exact: true});
+  await app.pressButton('Use my location');
   await expect(page.getByText('Location access is off.')).toBeVisible();
   await app.saveScreenshot('locations-denied');
 });
@@ -57,7 +57,7 @@ test('Locations: offline', async ({app, page}) => {
 
 test('Locations: add one @layout', async ({app, page}) => {
   await app.openPath('/locations');
-  await page.getByRole('button', {name: 'Add a place'}).click();
+  await app.pressButton('Add a place');
   await page.getByRole('textbox', {name: 'Town or city'}).fill('Fairb');
   await app.saveScreenshot('locations-add');
   await page

@@ -53,7 +53,7 @@ test('Map: live frame and its explanation @layout', async ({app, page}) => {
   await app.openPath('/map');
   await expect(page.getByText('NOAA oval')).toBeVisible();
   await app.saveScreenshot('map-storm');
-  await page.getByRole('button', {name: 'Explain: Reading the map'}).click();
+  await app.pressButton('Explain: Reading the map');
   await app.saveScreenshot('map-explanation');
 });
 
@@ -72,7 +72,7 @@ test('Map: a Pro user scrubs through the forecast @layout', async ({app, page}) 
   await dragScrubber(page, 0.52);
   await expect(page.getByText('Modeled from forecast')).toBeVisible();
   await app.saveScreenshot('map-forecast');
-  await page.getByRole('button', {name: 'Back to now'}).click();
+  await app.pressButton('Back to now');
   await dragScrubber(page, 1);
   await expect(page.getByText('holding Kp')).toBeVisible();
   await app.saveScreenshot('map-forecast-end');
@@ -91,7 +91,7 @@ test('Map: pinch, pan and the other hemisphere', async ({app, page}) => {
     .toBeGreaterThan(pinBeforePan.x + 100);
   await dragScrubber(page, 0.1);
   await app.saveScreenshot('map-zoomed-replay');
-  await page.getByRole('button', {name: 'Show the southern hemisphere'}).click();
+  await app.pressButton('Show the southern hemisphere');
   await app.saveScreenshot('map-other-hemisphere');
 });
 

@@ -5,15 +5,15 @@ test('More leads to About and the licences @layout', async ({app, page}) => {
   await expect(page.getByText('Watching Duluth')).toBeVisible();
   await app.saveScreenshot('more');
 
-  await page.getByRole('button', {name: 'About'}).click();
+  await app.pressButton('About');
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
   await app.saveScreenshot('about');
   await app.scrollToEnd();
   await app.saveScreenshot('about-end');
 
-  await page.getByRole('button', {name: 'Open-source licences'}).click();
+  await app.pressButton('Open-source licences');
   await app.saveScreenshot('licenses');
-  await page.getByRole('button', {name: 'css-select'}).click();
+  await app.pressButton('css-select');
   await expect(page.getByText('Redistribution and use')).toBeVisible();
   await app.saveScreenshot('licenses-text');
 });

@@ -12,13 +12,13 @@ const STATES = [
   },
 ];
 
-for (const {name, settings, expectedVerdict, tag = ''} of STATES) {
-  test(`Night Watch: ${name} ${tag}`, async ({app, page}) => {
+for (const {name, settings, expectedVerdict, tag} of STATES) {
+  test(`Night Watch: ${name}`, {tag}, async ({app, page}) => {
     await app.openPath('/night-watch', settings);
     await expect(page.getByRole('heading', {name: expectedVerdict, exact: true})).toBeVisible();
     await expect(page.getByText('Checking every minute · last')).toBeVisible();
     await app.saveScreenshot(`night-watch-${name}`);
-    await page.getByRole('button', {name: 'End Night Watch'}).click();
+    await app.pressButton('End Night Watch');
     await expect(page.getByTestId('now-screen')).toBeVisible();
   });
 }

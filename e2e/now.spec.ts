@@ -26,7 +26,7 @@ test('Now on a storm night @layout', async ({app, page}) => {
 
 test('Now explains a measurement @layout', async ({app, page}) => {
   await app.openPath('/now');
-  await page.getByRole('button', {name: 'Explain: Bz'}).click();
+  await app.pressButton('Explain: Bz');
   await expect(page.getByText('South (negative) lets energy in')).toBeVisible();
   await app.saveScreenshot('now-explanation');
 });

@@ -9,8 +9,8 @@ const STEPS = [
 
 async function openLocationPicker(app, page) {
   await app.openPath('/', {onboarded: false, locationPermission: 'willDeny'});
-  await page.getByRole('button', {name: 'Get started'}).click();
-  await page.getByRole('button', {name: 'Use my location'}).click();
+  await app.pressButton('Get started');
+  await app.pressButton('Use my location');
   await expect(page.getByText('Location access is off')).toBeVisible();
 }
 
@@ -35,10 +35,10 @@ test('the location picker searches @layout', async ({app, page}) => {
 
 test('the location picker names an invalid coordinate', async ({app, page}) => {
   await openLocationPicker(app, page);
-  await page.getByRole('radio', {name: 'Coordinates'}).click();
+  await app.selectOption('Coordinates');
   await page.getByLabel('Latitude').fill('94,15');
   await page.getByLabel('Longitude').fill('−21.9');
-  await page.getByRole('button', {name: 'Use these coordinates'}).click();
+  await app.pressButton('Use these coordinates');
   await expect(page.getByText('Latitude must be between')).toBeVisible();
   await app.saveScreenshot('picker-coordinates');
 });

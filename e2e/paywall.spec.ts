@@ -13,12 +13,12 @@ const STATES = [
 
 test('a purchase returns to the setting that asked for it @layout', async ({app, page}) => {
   await app.openPath('/settings');
-  await page.getByRole('button', {name: 'Storm mode'}).click();
+  await app.pressButton('Storm mode');
   await expect(page.getByRole('radio', {name: 'Annual'})).toBeChecked();
   await app.saveScreenshot('paywall');
   await app.scrollToEnd();
   await app.saveScreenshot('paywall-end');
-  await page.getByRole('button', {name: 'Continue'}).click();
+  await app.pressButton('Continue');
   await expect(page.getByRole('switch', {name: 'Storm mode'})).toBeVisible();
 });
 
@@ -26,7 +26,7 @@ for (const {name, settings, buttonName, expectedText} of STATES) {
   test(`Paywall: ${name}`, async ({app, page}) => {
     await app.openPath('/paywall', settings);
     if (buttonName) {
-      await page.getByRole('button', {name: buttonName}).click();
+      await app.pressButton(buttonName);
     }
     await expect(page.getByText(expectedText)).toBeVisible();
     await app.saveScreenshot(`paywall-${name}`);

@@ -9,28 +9,28 @@ const STATES = [
   {name: 'offline-without-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'No forecast covers'},
 ];
 
-async function pressButton(page, name, pressCount = 1) {
+async function repeatButtonPress(app, name, pressCount) {
   for (let pressIndex = 0; pressIndex < pressCount; pressIndex++) {
-    await page.getByRole('button', {name}).click();
+    await app.pressButton(name);
   }
 }
 
-async function chooseDestination(page, name) {
-  await pressButton(page, 'Destination');
+async function chooseDestination(app, page, name) {
+  await app.pressButton('Destination');
   await page.getByLabel('Town or city').fill(name);
   await page.getByRole('dialog').getByRole('button', {name}).first().click();
 }
 
 test('Planning a stay in Tromsø @layout', async ({app, page}) => {
   await app.openPath('/planning', PRO);
-  await chooseDestination(page, 'Tromsø');
-  await pressButton(page, 'Date and time');
-  await pressButton(page, 'Next month', 5);
-  await pressButton(page, 'Next day');
-  await pressButton(page, 'Done');
+  await chooseDestination(app, page, 'Tromsø');
+  await app.pressButton('Date and time');
+  await repeatButtonPress(app, 'Next month', 5);
+  await app.pressButton('Next day');
+  await app.pressButton('Done');
   await app.saveScreenshot('planning');
-  await pressButton(page, 'Add a night', 9);
-  await page.getByRole('radio', {name: '8 March, 9.0 dark hours, new moon'}).click();
+  await repeatButtonPress(app, 'Add a night', 9);
+  await app.selectOption('8 March, 9.0 dark hours, new moon');
   await app.saveScreenshot('planning-stay');
   await app.scrollToEnd();
   await app.saveScreenshot('planning-end');
@@ -42,13 +42,13 @@ test('Planning shows a free user a preview that leads to Paywall @layout', async
   await app.saveScreenshot('planning-preview');
   await app.scrollToEnd();
   await app.saveScreenshot('planning-preview-end');
-  await pressButton(page, 'Destination');
+  await app.pressButton('Destination');
   await expect(page).toHaveURL(/paywall/);
 });
 
 test('Planning offers the saved locations @layout', async ({app, page}) => {
   await app.openPath('/planning', PRO);
-  await pressButton(page, 'Destination');
+  await app.pressButton('Destination');
   await expect(page.getByText('Your locations')).toBeVisible();
   await app.saveScreenshot('planning-destination');
 });
@@ -72,10 +72,10 @@ test('Planning follows the slider', async ({app, page}) => {
 
 test('Planning in the polar night', async ({app, page}) => {
   await app.openPath('/planning', PRO);
-  await chooseDestination(page, 'Longyearbyen');
-  await pressButton(page, 'Date and time');
-  await pressButton(page, 'Next month', 2);
-  await pressButton(page, 'Done');
+  await chooseDestination(app, page, 'Longyearbyen');
+  await app.pressButton('Date and time');
+  await repeatButtonPress(app, 'Next month', 2);
+  await app.pressButton('Done');
   await expect(page.getByText('Polar night')).toBeVisible();
   await app.scrollToEnd();
   await app.saveScreenshot('planning-polar-night');
@@ -90,7 +90,7 @@ test('Planning under the midnight sun', async ({app, page}) => {
 
 test('Planning beyond the reach of the aurora', async ({app, page}) => {
   await app.openPath('/planning', PRO);
-  await chooseDestination(page, 'Miami');
+  await chooseDestination(app, page, 'Miami');
   await expect(page.getByText('Too far from the aurora')).toBeVisible();
   await app.scrollToEnd();
   await app.saveScreenshot('planning-no-threshold');

@@ -43,13 +43,13 @@ test('Settings for a free user @layout', async ({app, page}) => {
 
 test('Settings keeps a custom threshold and quiet hours after a restart @layout', async ({app, page}) => {
   await app.openPath('/settings', {subscription: 'pro'});
-  await page.getByRole('radio', {name: 'Custom'}).click();
+  await app.selectOption('Custom');
   await page.getByRole('slider', {name: 'Custom threshold'}).click();
   await page.getByRole('switch', {name: 'Quiet hours'}).click();
-  await page.getByRole('button', {name: 'Quiet until'}).click();
-  await page.getByRole('button', {name: 'Next hour'}).click();
+  await app.pressButton('Quiet until');
+  await app.pressButton('Next hour');
   await app.saveScreenshot('settings-time-picker');
-  await page.getByRole('button', {name: 'Done'}).click();
+  await app.pressButton('Done');
   await expect(page.getByRole('button', {name: 'Quiet until 07:00'})).toBeVisible();
   await app.saveScreenshot('settings-pro');
 
@@ -59,8 +59,8 @@ test('Settings keeps a custom threshold and quiet hours after a restart @layout'
   await expect(page.getByRole('button', {name: 'Quiet until 07:00'})).toBeVisible();
 });
 
-for (const {name, settings, stores = {}, expectedText, tag = ''} of STATES) {
-  test(`Settings: ${name} ${tag}`, async ({app, page}) => {
+for (const {name, settings, stores = {}, expectedText, tag} of STATES) {
+  test(`Settings: ${name}`, {tag}, async ({app, page}) => {
     await seedStores(page, stores);
     await app.openPath('/settings', settings);
     await expect(page.getByText(expectedText)).toBeVisible();

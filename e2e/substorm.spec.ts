@@ -44,7 +44,7 @@ test('Substorm Watch with one hour of Bz, as on a first launch', async ({app, pa
 
 test('Substorm Watch explains the phases', async ({app, page}) => {
   await app.openPath('/substorm');
-  await page.getByRole('button', {name: 'Explain: Substorms'}).click();
+  await app.pressButton('Explain: Substorms');
   await expect(page.getByText('A substorm is a burst')).toBeVisible();
   await app.saveScreenshot('substorm-explanation');
 });

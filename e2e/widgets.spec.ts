@@ -32,7 +32,7 @@ for (const subscription of ['free', 'pro']) {
     await app.saveScreenshot(`widgets-${subscription}`);
     await app.scrollToEnd();
     await app.saveScreenshot(`widgets-${subscription}-end`);
-    await page.getByRole('radio', {name: 'Small'}).click();
+    await app.selectOption('Small');
     await app.saveScreenshot(`widgets-${subscription}-small`);
   });
 }

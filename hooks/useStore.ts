@@ -6,7 +6,7 @@ import type {StoreDefinition} from 'storage/definition';
 import type {StoreSnapshot} from 'storage/store';
 import {logWarning} from 'utils/logger';
 
-export interface StoreHandle<Value> extends StoreSnapshot<Value> {
+interface StoreHandle<Value> extends StoreSnapshot<Value> {
   /** Resolves to false, and tells the user, when the write fails. */
   updateValue: (computeValue: (previousValue: Value) => Value) => Promise<boolean>;
   /** Reads storage again after `status` was `error`. */

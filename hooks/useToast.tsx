@@ -5,7 +5,7 @@ import {SECOND_MS} from 'utils/duration';
 
 const TOAST_DURATION_MS = {success: 3 * SECOND_MS, error: 7 * SECOND_MS};
 
-export interface Toast {
+interface Toast {
   kind: 'success' | 'error';
   message: string;
 }

@@ -4,7 +4,7 @@ import type {Download} from 'domain/freshness';
 import type {HttpServices} from 'network/http';
 import {logWarning} from 'utils/logger';
 
-export type FeedKey = readonly [name: string, ...parameters: (string | number)[]];
+type FeedKey = readonly [name: string, ...parameters: (string | number)[]];
 
 /** One remote resource. Screens read it through `useFeed`, and tasks through `refreshFeed`. */
 export interface Feed<Value> {

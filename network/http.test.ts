@@ -6,7 +6,7 @@ import {fetchBody, MAX_BODY_BYTES} from 'network/http';
 const OK_RESPONSE = {status: 200, body: '[1]'};
 
 /** The last response repeats. */
-function createServices(...responses) {
+function createHttpServices(...responses) {
   const delaysMs = [];
   const http = createHttpStub(() => responses[Math.min(delaysMs.length, responses.length - 1)]);
   return {http, delaysMs, clock: {sleep: async delayMs => delaysMs.push(delayMs)}};
@@ -15,7 +15,7 @@ function createServices(...responses) {
 afterEach(() => jest.useRealTimers());
 
 it('retries three times with a doubling delay', async () => {
-  const services = createServices({status: 503, body: ''});
+  const services = createHttpServices({status: 503, body: ''});
 
   await expect(fetchBody(services, '/feed', JSON.parse)).rejects.toThrow('503');
 
@@ -23,19 +23,19 @@ it('retries three times with a doubling delay', async () => {
 });
 
 it('retries a truncated body', async () => {
-  await expect(fetchBody(createServices({status: 200, body: '[1'}, OK_RESPONSE), '/feed', JSON.parse)).resolves.toEqual(
-    [1],
-  );
+  await expect(
+    fetchBody(createHttpServices({status: 200, body: '[1'}, OK_RESPONSE), '/feed', JSON.parse),
+  ).resolves.toEqual([1]);
 });
 
 it.each([404, 429])('does not retry HTTP %d', async status => {
-  await expect(fetchBody(createServices({status, body: ''}, OK_RESPONSE), '/feed', JSON.parse)).rejects.toThrow(
+  await expect(fetchBody(createHttpServices({status, body: ''}, OK_RESPONSE), '/feed', JSON.parse)).rejects.toThrow(
     String(status),
   );
 });
 
 it('rejects a body over 8 MB without a retry', async () => {
-  const services = createServices({status: 200, body: '[1]'.padEnd(MAX_BODY_BYTES + 1)}, OK_RESPONSE);
+  const services = createHttpServices({status: 200, body: '[1]'.padEnd(MAX_BODY_BYTES + 1)}, OK_RESPONSE);
 
   await expect(fetchBody(services, '/feed', JSON.parse)).rejects.toThrow('exceeds 8388608 bytes');
 });
@@ -48,7 +48,7 @@ it('aborts a request after 10 seconds', async () => {
       signals.push(signal);
       signal.addEventListener('abort', () => reject(new CanceledError()));
     });
-  fetchBody({...createServices(), http: axios.create({adapter})}, '/feed', JSON.parse).catch(() => undefined);
+  fetchBody({...createHttpServices(), http: axios.create({adapter})}, '/feed', JSON.parse).catch(() => undefined);
 
   await jest.advanceTimersByTimeAsync(10_000);
 

@@ -3,7 +3,7 @@ import {type AxiosInstance, isAxiosError} from 'axios';
 import type {Clock} from 'services/clock';
 import {SECOND_MS} from 'utils/duration';
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 export const MAX_BODY_BYTES = 8 * 1024 * 1024;
 
 const RETRY_DELAYS_MS = [SECOND_MS, 2 * SECOND_MS, 4 * SECOND_MS];

@@ -51,8 +51,16 @@ export async function changeAppState(state) {
   await flushPendingWork();
 }
 
-/** Presses the button whose accessible name matches `name`, and waits for what that starts. */
-export async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', {name}));
+/** Presses the control with `role` whose accessible name matches `name`, and waits for the work that it starts. */
+export async function pressControl(role, name) {
+  await fireEvent.press(screen.getByRole(role, {name}));
   await flushPendingWork();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function selectOption(name) {
+  return pressControl('radio', name);
 }

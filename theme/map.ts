@@ -4,7 +4,7 @@ import tinycolor from 'tinycolor2';
 import {BAND_THRESHOLDS} from 'domain/map/bands';
 import {PALETTE} from 'theme/colors';
 
-export interface BandStyle {
+interface BandStyle {
   color: string;
   /** Bands are nested, so each is drawn over all the lower ones. */
   opacity: number;

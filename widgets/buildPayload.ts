@@ -17,7 +17,7 @@ import type {MessageState} from 'widgets/drawings/message';
 import type {WidgetPayload, WidgetTimeline} from 'widgets/payload';
 import {buildMessageTimeline, buildWidgetTimeline} from 'widgets/timeline';
 
-export interface PayloadInput {
+interface PayloadInput {
   location: NamedLocation;
   feedData: FeedData;
   time: number;

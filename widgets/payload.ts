@@ -3,7 +3,7 @@ import type {Paints} from 'theme/widgets';
 import type {WidgetKind} from 'widgets/catalog';
 import type {Drawing, Primitive, WidgetSize} from 'widgets/primitives';
 
-export type WidgetState = 'current' | 'stale' | 'noData' | 'locked';
+type WidgetState = 'current' | 'stale' | 'noData' | 'locked';
 
 /** One state of a widget, from `startsAt` until the next entry starts. */
 export interface WidgetEntry {

@@ -10,7 +10,7 @@ export const WIDGET_WIDTHS: Record<WidgetSize, number> = {small: 170, medium: 36
 export type Box = [x: number, y: number, width: number, height: number];
 
 /** Each box is filled separately, so a gradient restarts in each one. */
-export interface RectanglesPrimitive {
+interface RectanglesPrimitive {
   type: 'rectangles';
   paint: PaintName;
   boxes: Box[];
@@ -18,14 +18,14 @@ export interface RectanglesPrimitive {
 }
 
 /** Each ring is `[x0, y0, x1, y1, ...]`. The rings are filled together, by the even-odd rule. */
-export interface PolygonPrimitive {
+interface PolygonPrimitive {
   type: 'polygon';
   paint: PaintName;
   rings: number[][];
 }
 
 /** Each segment is `[x0, y0, x1, y1, ...]`. */
-export interface LinePrimitive {
+interface LinePrimitive {
   type: 'line';
   paint: PaintName;
   segments: number[][];

@@ -7,7 +7,7 @@ import {type Primitive, type TextPrimitive, WIDGET_HEIGHT, WIDGET_WIDTHS} from '
 
 type Attributes = Record<string, string | number>;
 
-export interface SvgOptions {
+interface SvgOptions {
   /** Keeps the ids of several SVGs in one document apart. */
   idPrefix?: string;
   /** One family per weight. Defaults to the system font. */

@@ -10,7 +10,7 @@ import {createText, type Drawing} from 'widgets/primitives';
 
 const EMPTY_DRAWING: Drawing = {shared: [], small: [], medium: []};
 
-export interface TimelineOptions {
+interface TimelineOptions {
   time: number;
   /** Null when Pro does not expire. */
   proExpiresAt: number | null;

@@ -1,9 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView, State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {TouchReadout} from 'components/charts/TouchReadout';
 import {READOUT_TIMEOUT_MS} from 'components/charts/useReadoutGesture';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 
 const getItemX = day => 100 * day;
 const describeItem = day => ({label: `Day ${day}`, value: `Kp ${2 * day}`});
@@ -31,7 +32,7 @@ function tapChart(x) {
 }
 
 function stepChart(actionName) {
-  return fireEvent(screen.getByLabelText('Kp rises'), 'accessibilityAction', {nativeEvent: {actionName}});
+  return fireAccessibilityAction(screen.getByLabelText('Kp rises'), actionName);
 }
 
 function queryTooltipValue() {

@@ -2,9 +2,9 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
 import * as direction from 'content/direction';
-import {changeAppState, createAppServices, flushPendingWork, renderApp} from 'tests/renderApp';
+import {changeAppState, createAppServices, flushPendingWork, renderApp, selectOption} from 'tests/renderApp';
 
-async function openCompass(settings = {}) {
+async function renderCompass(settings = {}) {
   const services = await createAppServices(settings);
   await renderApp(services, 'map?view=compass');
   return services;
@@ -14,17 +14,22 @@ async function emitHeading(services, degrees, reference = 'true') {
   await act(() => services.heading.listeners.emitValue({degrees, reference, isAccurate: true}));
 }
 
-it('guides the turn towards the aurora and gives its elevation', async () => {
-  const services = await openCompass();
+it('guides the turn towards the aurora', async () => {
+  const services = await renderCompass();
 
   await emitHeading(services, 60);
 
   expect(screen.getByRole('heading', {name: 'Turn left 60°'})).toBeOnTheScreen();
+});
+
+it('gives the elevation of the aurora', async () => {
+  await renderCompass();
+
   expect(screen.getByText('About two fists above the horizon')).toBeOnTheScreen();
 });
 
 it('colors 16 sectors by their intensity', async () => {
-  await openCompass();
+  await renderCompass();
 
   const fills = screen.getAllByTestId('compass-sector').map(sector => sector.props.fill);
   expect(fills).toHaveLength(16);
@@ -32,7 +37,7 @@ it('colors 16 sectors by their intensity', async () => {
 });
 
 it('adds the declination of the selected location to a magnetic heading', async () => {
-  const services = await openCompass({scenario: 'southernHemisphere'});
+  const services = await renderCompass({scenario: 'southernHemisphere'});
 
   await emitHeading(services, 90, 'magnetic');
 
@@ -40,7 +45,7 @@ it('adds the declination of the selected location to a magnetic heading', async 
 });
 
 it('turns the dial across north by the shorter way', async () => {
-  const services = await openCompass();
+  const services = await renderCompass();
 
   await emitHeading(services, 10);
   await emitHeading(services, 350);
@@ -52,7 +57,7 @@ it('turns the dial across north by the shorter way', async () => {
 });
 
 it('plays one haptic tick per alignment', async () => {
-  const services = await openCompass();
+  const services = await renderCompass();
 
   for (const degrees of [358, 12, 2, 90, 0]) {
     await emitHeading(services, degrees);
@@ -64,7 +69,7 @@ it('plays one haptic tick per alignment', async () => {
 it('does not re-render the screen on a heading update', async () => {
   // The dial and the direction cards call formatCompassPoint on every render.
   const formatCompassPoint = jest.spyOn(direction, 'formatCompassPoint');
-  const services = await openCompass();
+  const services = await renderCompass();
   expect(formatCompassPoint).toHaveBeenCalled();
   formatCompassPoint.mockClear();
 
@@ -75,20 +80,20 @@ it('does not re-render the screen on a heading update', async () => {
 });
 
 it('says where aurora would first appear when none is in range', async () => {
-  await openCompass({scenario: 'quiet'});
+  await renderCompass({scenario: 'quiet'});
 
   expect(screen.getByRole('heading', {name: 'No aurora in range'})).toBeOnTheScreen();
   expect(screen.getByText('It would first appear to the north')).toBeOnTheScreen();
 });
 
 it('prompts for calibration when accuracy is low', async () => {
-  await openCompass({headingSensor: 'lowAccuracy'});
+  await renderCompass({headingSensor: 'lowAccuracy'});
 
   expect(screen.getByText(/figure of eight/)).toBeOnTheScreen();
 });
 
 it('shows cardinal labels and no turn without a sensor', async () => {
-  await openCompass({headingSensor: 'none'});
+  await renderCompass({headingSensor: 'none'});
 
   expect(screen.getAllByText(/^[NESW]$/)).toHaveLength(4);
   expect(screen.queryByText(/^Turn/)).toBeNull();
@@ -96,10 +101,10 @@ it('shows cardinal labels and no turn without a sensor', async () => {
 
 it.each([
   ['another tab opens', () => fireEvent.press(screen.getByLabelText('Now'))],
-  ['the map view opens', () => fireEvent.press(screen.getByRole('radio', {name: 'Map'}))],
+  ['the map view opens', () => selectOption('Map')],
   ['the app enters the background', () => changeAppState('background')],
 ])('stops the sensor when %s', async (_description, leaveCompass) => {
-  const services = await openCompass();
+  const services = await renderCompass();
   expect(services.heading.listeners.size).toBe(1);
 
   await leaveCompass();

@@ -15,7 +15,7 @@ export interface BoxProps extends ViewProps {
   radius?: number;
 }
 
-export interface RowProps extends BoxProps {
+interface RowProps extends BoxProps {
   wrap?: boolean;
 }
 

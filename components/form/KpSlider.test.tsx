@@ -1,6 +1,7 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 
 import {KpSlider} from 'components/form/KpSlider';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 
 it('announces its value as Kp', async () => {
   await render(<KpSlider label="Threshold" value={4.33} onChange={jest.fn()} />);
@@ -17,7 +18,7 @@ it.each([
   const onChange = jest.fn();
   await render(<KpSlider label="Threshold" value={value} min={1} onChange={onChange} />);
 
-  await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName}});
+  await fireAccessibilityAction(screen.getByRole('adjustable'), actionName);
 
   expect(onChange).toHaveBeenCalledWith(expectedKp);
 });

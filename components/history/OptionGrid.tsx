@@ -7,7 +7,7 @@ import {MIN_TOUCH_SIZE} from 'theme/layout';
 
 const OPTION_MARGIN = 2;
 
-export interface GridOption {
+interface GridOption {
   value: number;
   label: string;
   isDisabled?: boolean;

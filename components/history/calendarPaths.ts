@@ -5,7 +5,7 @@ import {type ColorToken, getKpColor} from 'theme/colors';
 import {roundToDigits} from 'utils/math';
 
 export const CALENDAR_ROW_HEIGHT = 17;
-export const MONTH_LABEL_WIDTH = 32;
+const MONTH_LABEL_WIDTH = 32;
 
 const COLUMN_COUNT = 31;
 const CELL_HEIGHT = 13;
@@ -15,7 +15,7 @@ const CELL_RADIUS = 2;
 const QUIET_OPACITY = {min: 0.1, perKp: 0.085};
 
 /** All cells of one Kp value. One path per value needs far fewer native views than one per day. */
-export interface CalendarPath {
+interface CalendarPath {
   kp: number | null;
   path: string;
   color: ColorToken;

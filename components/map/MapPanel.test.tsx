@@ -6,11 +6,12 @@ import * as polarPaths from 'domain/map/polarPaths';
 import {LAST_FRAME_INDEX, LAST_FREE_FRAME_INDEX, LIVE_FRAME_INDEX} from 'domain/map/timeline';
 import {PLAYBACK_INTERVAL_MS} from 'hooks/map/useOvalPlayer';
 import {restartServices} from 'tests/createTestServices';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 import {scrubToFrame} from 'tests/map/scrubToFrame';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
 import {PALETTE} from 'theme/colors';
 
-async function openMap(settings = {}, scenarioChanges = {}) {
+async function renderMap(settings = {}, scenarioChanges = {}) {
   await renderApp(await createAppServices(settings, scenarioChanges), 'map');
 }
 
@@ -41,13 +42,13 @@ describe('the live frame', () => {
   });
 
   it('downloads the grid in daylight', async () => {
-    await openMap({scenario: 'daylight'});
+    await renderMap({scenario: 'daylight'});
 
     expect(getPlayerText('NOAA oval, 6 min ago')).toBeOnTheScreen();
   });
 
   it('is labelled as modeled when the grid is unavailable', async () => {
-    await openMap({}, {failingUrlParts: ['ovation']});
+    await renderMap({}, {failingUrlParts: ['ovation']});
 
     expect(getPlayerText('Modeled from live Kp 5.3')).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe('the live frame', () => {
   });
 
   it('keeps the map and the pin when offline without a cache', async () => {
-    await openMap({scenario: 'offlineWithoutCache'});
+    await renderMap({scenario: 'offlineWithoutCache'});
 
     expect(screen.getByText('You are offline')).toBeOnTheScreen();
     expect(screen.getByTestId('polar-map-pin')).toBeOnTheScreen();
@@ -72,7 +73,7 @@ describe('the live frame', () => {
 
 describe('scrubbing', () => {
   it('shows the time, source and bands of a replay frame', async () => {
-    await openMap();
+    await renderMap();
     const livePath = getLowestBandPath();
 
     await scrubToFrame(0);
@@ -84,7 +85,7 @@ describe('scrubbing', () => {
 
   it('does not recompute the coastlines', async () => {
     const getBaseMapPaths = jest.spyOn(polarPaths, 'getBaseMapPaths');
-    await openMap();
+    await renderMap();
     expect(getBaseMapPaths).toHaveBeenCalled();
     getBaseMapPaths.mockClear();
 
@@ -94,7 +95,7 @@ describe('scrubbing', () => {
   });
 
   it('says that it holds the last Kp past the end of the forecast', async () => {
-    await openMap({subscription: 'pro'});
+    await renderMap({subscription: 'pro'});
 
     await scrubToFrame(LAST_FRAME_INDEX);
 
@@ -102,7 +103,7 @@ describe('scrubbing', () => {
   });
 
   it('returns to the live frame with the button', async () => {
-    await openMap();
+    await renderMap();
     await scrubToFrame(0);
 
     await pressButton('Back to now');
@@ -111,7 +112,7 @@ describe('scrubbing', () => {
   });
 
   it('returns to the live frame with a tap near it', async () => {
-    await openMap();
+    await renderMap();
     await scrubToFrame(0);
 
     await scrubToFrame(LIVE_FRAME_INDEX + 2, 'tap');
@@ -120,9 +121,9 @@ describe('scrubbing', () => {
   });
 
   it('steps one frame for a screen reader', async () => {
-    await openMap();
+    await renderMap();
 
-    await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+    await fireAccessibilityAction(screen.getByRole('slider'), 'increment');
 
     expect(screen.getByRole('slider')).toHaveAccessibilityValue({text: '22:46, Visible'});
   });
@@ -141,7 +142,7 @@ describe('playback', () => {
   afterEach(() => jest.useRealTimers());
 
   it('advances by 5 minutes a frame', async () => {
-    await openMap();
+    await renderMap();
     await startPlayback();
 
     await advanceOneFrame();
@@ -150,7 +151,7 @@ describe('playback', () => {
   });
 
   it('repeats from -1 h after the last free frame', async () => {
-    await openMap();
+    await renderMap();
     await scrubToFrame(LAST_FREE_FRAME_INDEX);
     await startPlayback();
 
@@ -160,7 +161,7 @@ describe('playback', () => {
   });
 
   it('stops on Pause', async () => {
-    await openMap();
+    await renderMap();
     await startPlayback();
 
     await fireEvent.press(screen.getByRole('button', {name: 'Pause'}));
@@ -175,9 +176,14 @@ describe('map controls', () => {
     return <View testID="native-map" />;
   }
 
-  it('starts on the native map, with the polar map one toggle away', async () => {
+  it('starts on the native map', async () => {
     await renderApp({...(await createAppServices()), NativeMap: NativeMapStub}, 'map');
+
     expect(screen.getByTestId('native-map')).toBeOnTheScreen();
+  });
+
+  it('switches from the native map to the polar map', async () => {
+    await renderApp({...(await createAppServices()), NativeMap: NativeMapStub}, 'map');
 
     await pressButton('Show the polar map');
 
@@ -185,13 +191,13 @@ describe('map controls', () => {
   });
 
   it('offers no toggle without a native map', async () => {
-    await openMap();
+    await renderMap();
 
     expect(screen.queryByRole('button', {name: /Show the (standard|polar) map/})).toBeNull();
   });
 
   it('returns from the other hemisphere on recentering', async () => {
-    await openMap();
+    await renderMap();
     await pressButton('Show the southern hemisphere');
     expect(screen.queryByTestId('polar-map-pin')).toBeNull();
 

@@ -52,10 +52,16 @@ beforeEach(() => {
   mockAnimateToRegion.mockClear();
 });
 
-it('is dark, and keeps the legal labels clear of the floating controls', async () => {
+it('uses the dark appearance', async () => {
   await render(<NativeMap {...PROPS} />);
 
-  expect(screen.getByTestId('native-map').props).toMatchObject({userInterfaceStyle: 'dark', mapPadding: PROPS.insets});
+  expect(screen.getByTestId('native-map')).toHaveProp('userInterfaceStyle', 'dark');
+});
+
+it('keeps the legal labels clear of the floating controls', async () => {
+  await render(<NativeMap {...PROPS} />);
+
+  expect(screen.getByTestId('native-map').props.mapPadding).toMatchObject(PROPS.insets);
 });
 
 it('draws the pin inside a view range of 9°', async () => {

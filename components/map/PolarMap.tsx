@@ -22,7 +22,7 @@ import {PALETTE} from 'theme/colors';
 
 const NO_INSETS: MapInsets = {top: 0, bottom: 0};
 
-export interface PolarMapProps {
+interface PolarMapProps {
   width: number;
   height: number;
   /** Also selects the hemisphere. */

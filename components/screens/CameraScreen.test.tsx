@@ -1,7 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {renderCamera, selectOption} from 'tests/camera/renderCamera';
-import {changeAppState, flushPendingWork, pressButton} from 'tests/renderApp';
+import {renderCamera} from 'tests/camera/renderCamera';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
+import {changeAppState, flushPendingWork, pressButton, selectOption} from 'tests/renderApp';
 
 /** Leaves a stack of four frames waiting for its third. */
 async function startStack(camera) {
@@ -72,7 +73,7 @@ describe('controls', () => {
   it('respond to a screen reader', async () => {
     await renderCamera();
 
-    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
+    await fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '3 s'});
   });

@@ -3,6 +3,8 @@ import {ScrollView} from 'react-native';
 
 import {HIGHLIGHT_DURATION_MS} from 'components/forecast/SectionHighlight';
 import {LOCATIONS_STORE} from 'storage/locations';
+import {createSteadyWind} from 'tests/createSteadyWind';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
 
 async function renderForecast(settings = {}, scenarioChanges = {}) {
@@ -36,24 +38,31 @@ it('reads out Kp with total and low cloud, starting at the current hour', async 
   await renderForecast();
   const chart = screen.getByTestId('forecast-chart');
 
-  await fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+  await fireAccessibilityAction(chart, 'increment');
 
   expect(chart).toHaveAccessibilityValue({text: /^Mon 22:00: Kp 6\.0 \(G2\) · Cloud \d+%, low \d+%$/});
 });
 
-it("shows the arrival in the location's time zone, and names that zone when the device's differs", async () => {
-  const services = await createAppServices({}, {getWind: () => ({speed: 500, density: 5, by: 0, bz: -12})});
-  services.clock.timeZone = 'Europe/London';
-  await services.getStore(LOCATIONS_STORE).updateValue(([duluth]) => [{...duluth, id: 'saved', isCurrent: false}]);
+describe('with the device in another time zone', () => {
+  beforeEach(async () => {
+    const services = await createAppServices({}, createSteadyWind({speed: 500}));
+    services.clock.timeZone = 'Europe/London';
+    await services.getStore(LOCATIONS_STORE).updateValue(([duluth]) => [{...duluth, id: 'saved', isCurrent: false}]);
 
-  await renderApp(services, 'forecast');
+    await renderApp(services, 'forecast');
+  });
 
-  expect(screen.getByText('This solar wind arrives at 23:26')).toBeOnTheScreen();
-  expect(screen.getByText('Times are local to Duluth (UTC−5)')).toBeOnTheScreen();
+  it("shows the arrival in the location's time zone", () => {
+    expect(screen.getByText('This solar wind arrives at 23:26')).toBeOnTheScreen();
+  });
+
+  it("names the location's time zone", () => {
+    expect(screen.getByText('Times are local to Duluth (UTC−5)')).toBeOnTheScreen();
+  });
 });
 
 it('shows no arrival when the speed is 0', async () => {
-  await renderForecast({}, {getWind: () => ({speed: 0, density: 5, by: 0, bz: -12})});
+  await renderForecast({}, createSteadyWind({speed: 0}));
 
   expect(screen.getByText('No solar wind speed right now')).toBeOnTheScreen();
 });

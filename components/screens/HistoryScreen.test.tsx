@@ -5,6 +5,7 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 import {refreshFeed} from 'network/feed';
 import {createStormEventsFeed} from 'network/stormEvents';
 import {restartServices} from 'tests/createTestServices';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 import {createKpArchive} from 'tests/history/createKpArchive';
 import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
 import {HOUR_MS} from 'utils/duration';
@@ -30,7 +31,7 @@ async function createHistoryServices(donkiStatus = 200, storms?) {
   return services;
 }
 
-async function openJanuary1932() {
+async function renderJanuary1932() {
   const services = await createHistoryServices();
   await renderApp(services, 'history');
   await pressButton('Show the storm of 20 January 1932');
@@ -43,34 +44,44 @@ it('labels the sample series', async () => {
   expect(screen.getByText(/^Sample data/)).toBeOnTheScreen();
 });
 
-it('shows the downloaded days and reports the gap before them', async () => {
+it('shows the downloaded days', async () => {
   await renderApp(await createHistoryServices(), 'history');
 
   expect(screen.getByText('Peak Kp 5.0 on 6 October')).toBeOnTheScreen();
+});
+
+it('reports the gap between the archive and the downloaded days', async () => {
+  await renderApp(await createHistoryServices(), 'history');
+
   expect(screen.getByText('No data for 249 days of this year.')).toBeOnTheScreen();
 });
 
 it('says on how many days the Kp of the selected location was reached', async () => {
-  await openJanuary1932();
+  await renderJanuary1932();
 
   expect(screen.getByText('Duluth needs Kp 3.0, reached on 2 days.')).toBeOnTheScreen();
 });
 
-it('lists storm days from the archive before 2010, without a request', async () => {
-  const services = await openJanuary1932();
+it('lists storm days from the archive before 2010', async () => {
+  await renderJanuary1932();
 
   expect(screen.getByText('20 Jan, peak Kp 9.0')).toBeOnTheScreen();
+});
+
+it('requests no storm reports before 2010', async () => {
+  const services = await renderJanuary1932();
+
   expect(services.providers.requestedUrls).not.toContainEqual(expect.stringContaining('startDate=1932'));
 });
 
 it('has no month before January 1932', async () => {
-  await openJanuary1932();
+  await renderJanuary1932();
 
   expect(screen.getByRole('button', {name: 'Previous month'})).toBeDisabled();
 });
 
 it('selects the month under a tap on the calendar', async () => {
-  await openJanuary1932();
+  await renderJanuary1932();
 
   await act(() => fireGestureHandler(getByGestureTestId('year-calendar-tap'), [{x: 100, y: 43, state: State.ACTIVE}]));
   await flushPendingWork();
@@ -79,11 +90,9 @@ it('selects the month under a tap on the calendar', async () => {
 });
 
 it('lets a screen reader step through the months of the calendar', async () => {
-  await openJanuary1932();
+  await renderJanuary1932();
 
-  await fireEvent(screen.getByLabelText('Calendar of 1932'), 'accessibilityAction', {
-    nativeEvent: {actionName: 'increment'},
-  });
+  await fireAccessibilityAction(screen.getByLabelText('Calendar of 1932'), 'increment');
 
   expect(screen.getByLabelText('Calendar of 1932')).toHaveAccessibilityValue({text: 'February, 0 storm days'});
 });

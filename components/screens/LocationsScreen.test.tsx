@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {LOCATIONS_STORE} from 'storage/locations';
-import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
+import {createAppServices, flushPendingWork, pressButton, renderApp, selectOption} from 'tests/renderApp';
 import {createSavedLocation, createSavedLocations} from 'tests/sampleEntries';
 import {rejectStoreWrites, updateStore} from 'tests/updateStore';
 
@@ -65,8 +65,7 @@ it('starts the next cloud request only when the previous one has settled', async
 it('returns to Now with the selected location', async () => {
   await renderLocations();
 
-  await fireEvent.press(screen.getByRole('radio', {name: /Tromsø/}));
-  await flushPendingWork();
+  await selectOption(/Tromsø/);
 
   expect(screen.getByText('67.5° geomagnetic')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {DEEP_LINKS} from 'routes';
-import {createAppServices, renderApp} from 'tests/renderApp';
+import {createAppServices, renderApp, selectOption} from 'tests/renderApp';
 
 it('shows the map for an unknown view parameter', async () => {
   await renderApp(await createAppServices(), 'map?view=globe');
@@ -12,7 +12,7 @@ it('shows the map for an unknown view parameter', async () => {
 it('follows a repeated compass link after the user has switched to the map', async () => {
   const services = await createAppServices();
   await renderApp(services, 'map?view=compass');
-  await fireEvent.press(screen.getByRole('radio', {name: 'Map'}));
+  await selectOption('Map');
   expect(screen.queryByTestId('compass-face')).toBeNull();
 
   await act(() => services.system.linkListeners.emitValue(DEEP_LINKS.compass));

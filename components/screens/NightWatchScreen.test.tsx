@@ -3,12 +3,13 @@ import {useKeepAwake} from 'expo-keep-awake';
 
 import {seedFeedCache} from 'dev/seedState';
 import {CHECK_HISTORY_STORE} from 'storage/alertLog';
+import {createSteadyWind} from 'tests/createSteadyWind';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
 import {MINUTE_MS} from 'utils/duration';
 
 jest.mock('expo-keep-awake');
 
-const STEADY_WIND = {getWind: () => ({speed: 612, density: 5, by: 0, bz: -12})};
+const STEADY_WIND = createSteadyWind({bz: -12});
 
 beforeEach(() => jest.useFakeTimers({advanceTimers: true}));
 afterEach(() => jest.useRealTimers());

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {seedFeedCache} from 'dev/seedState';
+import {createSteadyWind} from 'tests/createSteadyWind';
 import {restartServices} from 'tests/createTestServices';
 import {changeAppState, createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';
@@ -8,7 +9,7 @@ import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 const mockLoadCityList = jest.fn();
 jest.mock('assets/data/cities.json', () => mockLoadCityList());
 
-const STEADY_WIND = {getWind: () => ({speed: 612, density: 5, by: 0, bz: -12})};
+const STEADY_WIND = createSteadyWind({speed: 612});
 
 function getCard(namePattern) {
   return screen.getByRole('button', {name: namePattern});
@@ -52,7 +53,7 @@ it('names the one feed that failed', async () => {
 });
 
 it('shows a fill value as missing', async () => {
-  await renderApp(await createAppServices({}, {getWind: () => ({speed: -9999, density: 5, by: 0, bz: -12})}));
+  await renderApp(await createAppServices({}, createSteadyWind({speed: -9999})));
 
   expect(getCard('Wind: No data.')).toBeOnTheScreen();
 });

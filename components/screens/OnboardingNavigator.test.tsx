@@ -1,12 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createFreshInstallServices, pressButton, renderApp} from 'tests/renderApp';
+import {createFreshInstallServices, pressButton, renderApp, selectOption} from 'tests/renderApp';
 
 async function submitCoordinates(latText, lonText) {
   await renderApp(createFreshInstallServices());
   await pressButton('Get started');
   await pressButton('Choose a place instead');
-  await fireEvent.press(screen.getByRole('radio', {name: 'Coordinates'}));
+  await selectOption('Coordinates');
   await fireEvent.changeText(screen.getByLabelText('Latitude'), latText);
   await fireEvent.changeText(screen.getByLabelText('Longitude'), lonText);
   await pressButton('Use these coordinates');

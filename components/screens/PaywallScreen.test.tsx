@@ -1,8 +1,15 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {ENTITLEMENT_STORE} from 'storage/entitlement';
-import {changeAppState, createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
+import {
+  changeAppState,
+  createAppServices,
+  flushPendingWork,
+  pressButton,
+  renderApp,
+  selectOption,
+} from 'tests/renderApp';
 import {DAY_MS} from 'utils/duration';
 
 async function openPaywallFromSettings(billing) {
@@ -38,11 +45,18 @@ it.each([
   expect(await services.getStore(ENTITLEMENT_STORE).loadValue()).toMatchObject({pro: false});
 });
 
+it('shows the renewal terms of the selected period', async () => {
+  await openPaywallFromSettings('succeeds');
+
+  await selectOption(/^Monthly/);
+
+  expect(screen.getByText(/^Renews automatically at .*2.99.* a month/)).toBeOnTheScreen();
+});
+
 it('purchases the selected period', async () => {
   const services = await openPaywallFromSettings('succeeds');
+  await selectOption(/^Monthly/);
 
-  await fireEvent.press(screen.getByRole('radio', {name: /^Monthly/}));
-  expect(screen.getByText(/^Renews automatically at .*2.99.* a month/)).toBeOnTheScreen();
   await pressButton('Continue');
 
   const {expiresAt} = await services.getStore(ENTITLEMENT_STORE).loadValue();

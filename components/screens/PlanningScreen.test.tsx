@@ -5,8 +5,11 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {LOCATIONS_STORE} from 'storage/locations';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 import {createKpArchive} from 'tests/history/createKpArchive';
 import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
+import {createSavedLocation} from 'tests/sampleEntries';
+import {updateStore} from 'tests/updateStore';
 
 const ARCHIVE = createKpArchive('1935-12-31', {'1932-10-06': 9, '1933-10-10': 3, '1934-10-08': 4, '1935-10-05': 9});
 
@@ -25,9 +28,7 @@ async function searchDestination(query, regionPattern) {
 }
 
 async function decrementKp() {
-  await fireEvent(screen.getByLabelText('Simulated Kp'), 'accessibilityAction', {
-    nativeEvent: {actionName: 'decrement'},
-  });
+  await fireAccessibilityAction(screen.getByLabelText('Simulated Kp'), 'decrement');
 }
 
 describe('the simulated Kp', () => {
@@ -85,8 +86,7 @@ describe('the destination', () => {
 
   it('can be a saved location', async () => {
     const services = await createProServices();
-    const hobart = {...SAMPLE_LOCATIONS.hobart, id: 'hobart', isCurrent: false, createdAt: services.clock.getTime()};
-    await services.getStore(LOCATIONS_STORE).updateValue(locations => [...locations, hobart]);
+    await updateStore(services, LOCATIONS_STORE, [createSavedLocation(SAMPLE_LOCATIONS.hobart)]);
     await renderApp(services, 'planning');
 
     await pressButton(/^Destination/);

@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
 import {PREFERENCES_STORE} from 'storage/preferences';
 import {restartServices} from 'tests/createTestServices';
-import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
+import {createAppServices, flushPendingWork, pressButton, pressControl, renderApp, selectOption} from 'tests/renderApp';
 import {rejectStoreWrites, updateStore} from 'tests/updateStore';
 
 async function renderSettings(subscription, alertSettings = {}) {
@@ -11,11 +11,6 @@ async function renderSettings(subscription, alertSettings = {}) {
   await updateStore(services, ALERT_SETTINGS_STORE, alertSettings);
   await renderApp(services, 'settings');
   return services;
-}
-
-async function pressControl(role, name) {
-  await fireEvent.press(screen.getByRole(role, {name}));
-  await flushPendingWork();
 }
 
 async function fireSliderEvent(eventName, kp) {
@@ -54,7 +49,7 @@ it('reverts a switch and shows a message when the write fails', async () => {
 it('stores the units and leaves the time format to the locale', async () => {
   const services = await renderSettings('free');
 
-  await pressControl('radio', 'Miles');
+  await selectOption('Miles');
 
   expect(await loadStoredValue(services, PREFERENCES_STORE)).toMatchObject({units: 'imperial', timeFormat: null});
 });
@@ -62,7 +57,7 @@ it('stores the units and leaves the time format to the locale', async () => {
 it('shows times in the chosen format at once', async () => {
   await renderSettings('pro', {quietHours: true});
 
-  await pressControl('radio', '12-hour');
+  await selectOption('12-hour');
 
   expect(screen.getByText('11:00 pm')).toBeOnTheScreen();
 });
@@ -79,7 +74,7 @@ it('shows the dragged Kp without storing it', async () => {
 it('stores a custom threshold when the drag ends', async () => {
   const services = await renderSettings('pro');
 
-  await pressControl('radio', 'Custom');
+  await selectOption('Custom');
   await fireSliderEvent('slidingComplete', 6);
 
   expect(await loadStoredValue(services)).toMatchObject({thresholdMode: 'custom', customKp: 6});

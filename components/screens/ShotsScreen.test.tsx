@@ -1,5 +1,3 @@
-import '@shopify/flash-list/jestSetup';
-
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createShot} from 'domain/shot';

@@ -1,11 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {seedFeedCache, seedSolarWindHistory} from 'dev/seedState';
+import {createSteadyWind} from 'tests/createSteadyWind';
 import {restartServices} from 'tests/createTestServices';
+import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
 import {PALETTE} from 'theme/colors';
 
-const STEADY_WIND = {getWind: () => ({speed: 612, density: 10.2, by: 0, bz: -12})};
+const STEADY_WIND = createSteadyWind({speed: 612, density: 10.2, bz: -12});
 
 async function renderSubstorm(settings = {}, scenarioChanges = {}) {
   await renderApp(await createAppServices(settings, scenarioChanges), 'substorm');
@@ -71,10 +73,15 @@ it('says until when both satellites are on the day side', async () => {
   ).toBeOnTheScreen();
 });
 
-it('marks each nightside rise and names it in the spoken summary', async () => {
+it('marks each nightside rise', async () => {
   await renderSubstorm({clockOffsetMinutes: '15'});
 
   expect(screen.getAllByTestId('hp-rise', {includeHiddenElements: true})).toHaveLength(2);
+});
+
+it('names each nightside rise in the accessibility label', async () => {
+  await renderSubstorm({clockOffsetMinutes: '15'});
+
   expect(screen.getByLabelText(/Sudden rise at 20:22\. Sudden rise at 22:52\./)).toBeOnTheScreen();
 });
 
@@ -82,7 +89,7 @@ it('lets a screen reader step back through Hp and Bz', async () => {
   await renderSubstorm({}, STEADY_WIND);
   const chart = screen.getByTestId('field-chart');
 
-  await fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
+  await fireAccessibilityAction(chart, 'decrement');
 
   expect(chart).toHaveAccessibilityValue({text: /^22:35 to 22:40: Hp \d+ nT · Bz −12 nT$/});
 });

@@ -1,8 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {seedFeedCache} from 'dev/seedState';
-import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
+import {createAppServices, pressButton, renderApp, selectOption} from 'tests/renderApp';
 
 const ADD_BUTTON_NAME = 'Add Kp forecast to the home screen';
 
@@ -33,7 +33,7 @@ it('offers a Pro user no upgrade', async () => {
 it('switches the previews to the small size', async () => {
   await renderApp(await createQuietServices('pro'), 'widgets');
 
-  await fireEvent.press(screen.getByRole('radio', {name: 'Small'}));
+  await selectOption('Small');
 
   expect(screen.getByRole('img', {name: /^Cloud cover\./})).toHaveStyle({aspectRatio: 1});
 });

@@ -31,15 +31,21 @@ it('requests notification permission that was never asked for', async () => {
   expect(screen.getByText('Watching Edinburgh')).toBeOnTheScreen();
 });
 
-it('notices notification permission that was granted in the system settings', async () => {
+it('opens the system settings when notifications are denied', async () => {
   const services = await renderStatus({notificationPermission: 'denied'});
 
   await pressButton('Open Settings');
+
+  expect(services.system.openedUrls).toEqual(['app-settings:']);
+});
+
+it('detects notification permission that was granted in the system settings', async () => {
+  const services = await renderStatus({notificationPermission: 'denied'});
+
   await changeAppState('background');
   services.devState.updateSettings({notificationPermission: 'granted'});
   await changeAppState('active');
 
-  expect(services.system.openedUrls).toEqual(['app-settings:']);
   expect(screen.getByText('Watching Edinburgh')).toBeOnTheScreen();
 });
 

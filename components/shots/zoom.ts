@@ -1,6 +1,6 @@
 export const MAX_SCALE = 6;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
@@ -16,7 +16,7 @@ export interface Zoom extends Offset {
   scale: number;
 }
 
-export interface ZoomBounds {
+interface ZoomBounds {
   viewport: Size;
   /** The size of the photo at scale 1. */
   photo: Size;

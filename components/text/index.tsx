@@ -4,7 +4,7 @@ import {Text, type TextProps, type TextStyle} from 'react-native';
 import {type ColorToken, PALETTE} from 'theme/colors';
 import {createCompactVariant, FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant} from 'theme/typography';
 
-export interface StyledTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
+interface StyledTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   color?: ColorToken;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];

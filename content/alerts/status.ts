@@ -2,7 +2,7 @@ import {formatDuration, type Formatter} from 'content/format';
 import type {AlertBlocker, AlertBlockerInput} from 'domain/alertBlockers';
 import {formatIsoDate, type IsoDate} from 'utils/timeZone';
 
-export interface BlockerContext extends Pick<AlertBlockerInput, 'time' | 'uncheckedSince'> {
+interface BlockerContext extends Pick<AlertBlockerInput, 'time' | 'uncheckedSince'> {
   /** Already formatted. */
   quietEnd: string;
   nextDarkDate: IsoDate | null;

@@ -43,14 +43,17 @@ it.each([
   [{getForecastKp: () => 4.33}, 'Kp 4.3 · Cloud 0%, low —'],
   [{getForecastKp: () => 4.67, getCloud: () => null}, 'Kp 4.7 (G1) · No cloud forecast'],
   [{getForecastKp: () => null, getCloud: () => 40}, 'No Kp forecast · Cloud 40%, low —'],
-])('describeForecastHour, case %#', (options, expectedValue) => {
-  const timeline = computeForecastTimeline(createConditions(options), 'UTC');
+])(
+  'describeForecastHour gives the Kp and cloud of an hour, or names the missing forecast (%#)',
+  (options, expectedValue) => {
+    const timeline = computeForecastTimeline(createConditions(options), 'UTC');
 
-  expect(describeForecastHour(timeline, Date.parse('2026-11-06T23:00Z'), formatter)).toEqual({
-    label: 'Fri 23:00',
-    value: expectedValue,
-  });
-});
+    expect(describeForecastHour(timeline, Date.parse('2026-11-06T23:00Z'), formatter)).toEqual({
+      label: 'Fri 23:00',
+      value: expectedValue,
+    });
+  },
+);
 
 it.each([
   ['21:00 to 00:00, clear', {getForecastKp: hour => (hour === 45 ? 6 : 1)}],

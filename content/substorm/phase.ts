@@ -27,7 +27,7 @@ const PHASE_ACTIONS: Partial<Record<SubstormPhase, string>> = {
   Recovery: 'Stay if you can.',
 };
 
-export interface PhaseDescription {
+interface PhaseDescription {
   headline: string;
   detail: string;
 }

@@ -3,7 +3,7 @@ import type {ColorToken} from 'theme/colors';
 
 const BASELINE_PRESSURE_NPA = 2;
 
-export interface PressureDescription {
+interface PressureDescription {
   level: string;
   note: string;
   color: ColorToken;

@@ -14,13 +14,13 @@ import {createServices} from 'services/services';
 import {type CheckResult, runAlertCheck} from 'tasks/runAlertCheck';
 import {roundToDigits} from 'utils/math';
 
-export interface ReplayOptions extends Coordinates {
+interface ReplayOptions extends Coordinates {
   isPro: boolean;
   timeZone: string;
 }
 
 /** Null stands for what is unknown, stale or was not downloaded. */
-export interface ReplayLine {
+interface ReplayLine {
   at: string;
   verdict: Verdict | null;
   darkness: boolean;

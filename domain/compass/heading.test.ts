@@ -7,8 +7,7 @@ import {
   isTurnAligned,
 } from 'domain/compass/heading';
 import {computeCosine, computeSine} from 'domain/sphere';
-
-const HOBART = {lat: -42.88, lon: 147.33};
+import {HOBART} from 'tests/coordinates';
 
 /** Converts a vector in the axes of a flat phone to those of a phone whose top edge is raised by `pitch`. */
 function applyPitch([x, y, z], pitch) {

@@ -1,33 +1,34 @@
 import {findLookTarget} from 'domain/compass/lookTarget';
 import {createObserver} from 'domain/observer';
 import {computeVisibility} from 'domain/visibility';
+import {EDINBURGH, HOBART, MIAMI} from 'tests/coordinates';
 
-const EDINBURGH = createObserver({lat: 55.95, lon: -3.19});
-const NIGHT = Date.parse('2026-11-05T22:00Z');
-const NOON = Date.parse('2026-11-05T12:00Z');
+const OBSERVER = createObserver(EDINBURGH);
+const NIGHT_TIME = Date.parse('2026-11-05T22:00Z');
+const NOON_TIME = Date.parse('2026-11-05T12:00Z');
 
 function findTarget(observer, time, kp) {
   return findLookTarget(observer, computeVisibility({observer, time, kp}));
 }
 
 it('points where the visibility rule does when aurora is visible', () => {
-  const {bearing, elevation} = computeVisibility({observer: EDINBURGH, time: NIGHT, kp: 6}).view;
+  const {bearing, elevation} = computeVisibility({observer: OBSERVER, time: NIGHT_TIME, kp: 6}).view;
 
-  expect(findTarget(EDINBURGH, NIGHT, 6)).toEqual({kind: 'aurora', bearing, elevation});
+  expect(findTarget(OBSERVER, NIGHT_TIME, 6)).toEqual({kind: 'aurora', bearing, elevation});
 });
 
 it.each([
-  ['outOfRange', NIGHT, 0],
-  ['unknown', NIGHT, null],
-  ['daylight', NOON, 6],
+  ['outOfRange', NIGHT_TIME, 0],
+  ['unknown', NIGHT_TIME, null],
+  ['daylight', NOON_TIME, 6],
 ])('gives %s as the reason for having nothing to see', (expectedKind, time, kp) => {
-  expect(findTarget(EDINBURGH, time, kp).kind).toBe(expectedKind);
+  expect(findTarget(OBSERVER, time, kp).kind).toBe(expectedKind);
 });
 
 it.each([
-  {name: 'Edinburgh', lat: 55.95, lon: -3.19, expectedBearing: 0},
-  {name: 'Hobart', lat: -42.88, lon: 147.33, expectedBearing: 180},
-  {name: 'Miami', lat: 25.76, lon: -80.19, expectedBearing: 0},
-])('points to bearing $expectedBearing in $name without data', ({lat, lon, expectedBearing}) => {
-  expect(findTarget(createObserver({lat, lon}), NIGHT, null).bearing).toBe(expectedBearing);
+  {name: 'Edinburgh', coordinates: EDINBURGH, expectedBearing: 0},
+  {name: 'Hobart', coordinates: HOBART, expectedBearing: 180},
+  {name: 'Miami', coordinates: MIAMI, expectedBearing: 0},
+])('points to bearing $expectedBearing in $name without data', ({coordinates, expectedBearing}) => {
+  expect(findTarget(createObserver(coordinates), NIGHT_TIME, null).bearing).toBe(expectedBearing);
 });

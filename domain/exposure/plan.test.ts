@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {FAKE_CAPABILITIES} from 'dev/fakes/camera/capabilities';
 import {createCapturePlan, createPreviewSettings, MAX_FRAME_COUNT} from 'domain/exposure/plan';
-import {findPreset, PRESETS, suggestPreset} from 'domain/exposure/request';
+import {PRESETS} from 'domain/exposure/request';
 import {listStops} from 'domain/exposure/stops';
 
 const {oneSecondShutter, longShutterWithRaw, noManualControl} = FAKE_CAPABILITIES;
@@ -78,18 +78,4 @@ it('previews a long exposure at 1/8 s with a higher ISO', () => {
 
 it('ends the ISO stops at the maximum of the camera', () => {
   expect(listStops('iso', createCapabilities(1, 2200)).slice(-2)).toEqual([1600, 2200]);
-});
-
-it.each([
-  [null, 'Faint'],
-  ['None', 'Faint'],
-  ['Possible', 'Faint'],
-  ['Visible', 'Active'],
-  ['Overhead', 'Overhead'],
-])('suggests for verdict %s the preset %s', (verdict, expectedPreset) => {
-  expect(suggestPreset(verdict)).toBe(expectedPreset);
-});
-
-it('finds no preset after one setting changes', () => {
-  expect(findPreset({...PRESETS.Active, whiteBalanceK: 4000})).toBeNull();
 });

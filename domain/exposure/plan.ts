@@ -9,7 +9,7 @@ const AUTOMATIC_FRAMES_PER_SECOND = 2;
 const FRAME_COUNT_TOLERANCE = 0.05;
 const MAX_PREVIEW_DURATION_S = 1 / 8;
 
-export interface ValueRange {
+interface ValueRange {
   min: number;
   max: number;
 }

@@ -16,7 +16,7 @@ const BAND_POINT_SPACING = 3;
 const MIN_RING_POINT_COUNT = 4;
 
 /** Fill each list of rings as one path, with the even-odd rule. */
-export interface CoarseMap {
+interface CoarseMap {
   land: Ring[];
   /** One list of rings per entry of BAND_THRESHOLDS, in drawing order. */
   bands: Ring[][];

@@ -6,10 +6,11 @@ import {createOvalFrame} from 'domain/map/frames';
 import {LAST_FRAME_INDEX, LAST_FREE_FRAME_INDEX, LIVE_FRAME_INDEX} from 'domain/map/timeline';
 import {createObserver} from 'domain/observer';
 import {GRID_CELL_COUNT} from 'domain/oval';
+import {EDINBURGH} from 'tests/coordinates';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 
 const NOW = Date.parse('2026-11-05T21:00Z');
-const EDINBURGH = createObserver({lat: 55.95, lon: -3.19});
+const OBSERVER = createObserver(EDINBURGH);
 
 function createDownload(value) {
   return {value, fetchedAt: NOW};
@@ -39,7 +40,7 @@ function createTestConditions(feedChanges = {}) {
     solarWind: createWindDownload(-300, 0),
     ...feedChanges,
   };
-  return computeConditions(feeds, EDINBURGH, NOW);
+  return computeConditions(feeds, OBSERVER, NOW);
 }
 
 function createTestFrame(frameIndex, feedChanges = {}) {

@@ -27,7 +27,7 @@ interface ModelSource {
   isStale: boolean;
 }
 
-export type OvalSource = GridSource | ModelSource;
+type OvalSource = GridSource | ModelSource;
 
 export interface OvalFrame {
   time: number;

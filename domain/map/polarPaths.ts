@@ -11,7 +11,7 @@ import {memoizeByKey} from 'utils/memoizeByKey';
 /** The polar map ends this many degrees from its pole. */
 export const POLAR_MAP_RADIUS = 140;
 
-export interface BaseMapPaths {
+interface BaseMapPaths {
   land: string;
   borders: string;
   graticule: string;

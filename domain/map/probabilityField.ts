@@ -13,7 +13,7 @@ import type {Coordinates} from 'domain/sphere';
 import {memoizeByKey} from 'utils/memoizeByKey';
 
 /** Nodes are `step` degrees apart, in rows from the top left. Those at `radius` or more from the pole hold 0. */
-export interface Lattice {
+interface Lattice {
   radius: number;
   step: number;
 }

@@ -19,7 +19,7 @@ export interface MapInsets {
   bottom: number;
 }
 
-export interface MapLayout {
+interface MapLayout {
   width: number;
   height: number;
   insets: MapInsets;

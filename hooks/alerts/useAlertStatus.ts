@@ -17,7 +17,7 @@ import {useStore} from 'hooks/useStore';
 import {CHECK_STATE_STORE} from 'storage/checkState';
 import {type IsoDate, parseTimeOfDay, TIME_OF_DAY_ZONE} from 'utils/timeZone';
 
-export interface BlockerNotice {
+interface BlockerNotice {
   blocker: AlertBlocker;
   message: string;
   action: BlockerAction;

@@ -6,7 +6,7 @@ import {useServices} from 'hooks/useServices';
 import type {CameraSession} from 'services/camera';
 import {logWarning} from 'utils/logger';
 
-export type SessionProblem = 'missing' | 'failed';
+type SessionProblem = 'missing' | 'failed';
 
 export interface CameraSessionHandle {
   /** Null while the camera is not running. */

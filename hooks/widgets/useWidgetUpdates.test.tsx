@@ -11,6 +11,7 @@ import {refreshFeed} from 'network/feed';
 import {PREFERENCES_STORE} from 'storage/preferences';
 import {saveEntitlement} from 'tasks/entitlement';
 import {addLocation} from 'tasks/savedLocations';
+import {updateStore} from 'tests/updateStore';
 import {createWidgetServices, listTexts} from 'tests/widgetFrames';
 import {SECOND_MS} from 'utils/duration';
 
@@ -38,7 +39,7 @@ async function waitForDebounce() {
 }
 
 function selectImperialUnits() {
-  return services.getStore(PREFERENCES_STORE).updateValue(preferences => ({...preferences, units: 'imperial'}));
+  return updateStore(services, PREFERENCES_STORE, {units: 'imperial'});
 }
 
 beforeEach(async () => {

@@ -1,6 +1,6 @@
 import {SECOND_MS} from 'utils/duration';
 
-export type CapturePhase = 'timer' | 'preparing' | 'exposure' | 'stack' | 'saving' | 'raw';
+type CapturePhase = 'timer' | 'preparing' | 'exposure' | 'stack' | 'saving' | 'raw';
 
 /** The counts are frames in the `stack` phase and seconds otherwise. Both are 0 in a phase of unknown duration. */
 export interface CaptureProgress {

@@ -4,7 +4,7 @@ import type {Clock} from 'services/clock';
 import type {CaptureControl} from 'tasks/camera/captureControl';
 import {logWarning} from 'utils/logger';
 
-export interface StackResult {
+interface StackResult {
   source: CameraFrame;
   /** Less than the requested count after an interruption. */
   frameCount: number;

@@ -1,15 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {seedFeedCache} from 'dev/seedState';
+import {createSteadyWind} from 'tests/createSteadyWind';
 import {restartServices} from 'tests/createTestServices';
 import {createAppServices, renderApp} from 'tests/renderApp';
 import {PALETTE} from 'theme/colors';
 
 it('acceptance check 3: offline, Now shows the cached values in grey with the time of the last update', async () => {
-  const services = await createAppServices(
-    {scenario: 'offline'},
-    {getWind: () => ({speed: 612, density: 5, by: 0, bz: -12})},
-  );
+  const services = await createAppServices({scenario: 'offline'}, createSteadyWind({speed: 612, bz: -12}));
   await seedFeedCache(services, 48);
 
   await renderApp(restartServices(services));

@@ -1,10 +1,8 @@
-import '@shopify/flash-list/jestSetup';
-
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {SHOTS_STORE} from 'storage/shots';
-import {renderCamera, selectOption} from 'tests/camera/renderCamera';
-import {pressButton} from 'tests/renderApp';
+import {renderCamera} from 'tests/camera/renderCamera';
+import {pressButton, selectOption} from 'tests/renderApp';
 
 const MANUAL_SETTINGS = {exposureS: 10, iso: 3200, whiteBalanceK: 3800};
 const AUTOMATIC_SETTINGS = {exposureS: null, iso: null, whiteBalanceK: null};

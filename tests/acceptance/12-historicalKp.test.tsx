@@ -1,7 +1,7 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {createKpArchive} from 'tests/history/createKpArchive';
-import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
+import {createAppServices, pressButton, renderApp, selectOption} from 'tests/renderApp';
 
 it('acceptance check 12: offline, three taps select 1932 and the daily maximum Kp chart renders', async () => {
   const services = await createAppServices({scenario: 'offlineWithoutCache'});
@@ -9,8 +9,8 @@ it('acceptance check 12: offline, three taps select 1932 and the daily maximum K
   await renderApp(services, 'history');
 
   await pressButton(/choose month and year/);
-  await fireEvent.press(screen.getByRole('radio', {name: '1930s'}));
-  await fireEvent.press(screen.getByRole('radio', {name: '1932'}));
+  await selectOption('1930s');
+  await selectOption('1932');
 
   const chart = screen.getByLabelText('Daily maximum Kp in October 1932. Peak Kp 7.0 on 12 October.');
   expect(within(chart).getAllByTestId('kp-bar', {includeHiddenElements: true})).toHaveLength(31);

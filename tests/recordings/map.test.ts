@@ -9,9 +9,9 @@ import {createObserver} from 'domain/observer';
 import {getCellIndex} from 'domain/oval';
 import {computeDestination} from 'domain/sphere';
 import {computeVisibility} from 'domain/visibility';
-import {parseOvalGrid} from 'network/oval';
+import {HOBART} from 'tests/coordinates';
 import {createStripCounter, isInsideBand, measureStripWidth} from 'tests/map/geometry';
-import {readRecording} from 'tests/recordings/recordings';
+import {readSnapshotGrid} from 'tests/recordings/recordings';
 
 const SNAPSHOT_NAMES = [
   '2024-03-03T1507Z-kp6-grid-only',
@@ -25,10 +25,6 @@ const SNAPSHOT_NAMES = [
 /** Smoothing may move a band's edge by this many degrees. */
 const EDGE_TOLERANCE = 1.5;
 
-function readGrid(snapshotName) {
-  return parseOvalGrid(readRecording(`snapshots/${snapshotName}/ovation_aurora_latest.json`));
-}
-
 /** Returns a sample of the cells, each with the lowest and highest probability within EDGE_TOLERANCE of it. */
 function sampleCells(grid, hemisphere) {
   return cross(range(0, 85), range(-179, 180, 6), (absoluteLat, lon) => {
@@ -40,7 +36,7 @@ function sampleCells(grid, hemisphere) {
 }
 
 describe.each(cross(SNAPSHOT_NAMES, HEMISPHERES))('%s, %s', (snapshotName, hemisphere) => {
-  const grid = readGrid(snapshotName);
+  const grid = readSnapshotGrid(snapshotName);
   const oval = computeGridBands(grid, hemisphere);
   const cells = sampleCells(grid, hemisphere);
   const strips = oval.bands.flatMap(band => createBandStrips(band, hemisphere));
@@ -91,8 +87,8 @@ describe.each(cross(SNAPSHOT_NAMES, HEMISPHERES))('%s, %s', (snapshotName, hemis
 });
 
 it('points the arrow south in Hobart', () => {
-  const grid = readGrid('2024-03-03T1507Z-kp6-grid-only');
-  const observer = createObserver({lat: -42.88, lon: 147.33});
+  const grid = readSnapshotGrid('2024-03-03T1507Z-kp6-grid-only');
+  const observer = createObserver(HOBART);
 
   const target = findLookTarget(observer, computeVisibility({observer, time: grid.observedAt, kp: null, grid}));
 

@@ -2,10 +2,12 @@ import {readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 
+import {parseOvalGrid} from 'network/oval';
+
 /** Third-party recordings and reference data, which are not part of the repository. */
 const REFERENCE_DIRECTORY = process.env.REFERENCE_DIRECTORY ?? '../shared';
 
-export function getReferencePath(relativePath) {
+function getReferencePath(relativePath) {
   return resolve(REFERENCE_DIRECTORY, relativePath);
 }
 
@@ -20,6 +22,10 @@ export function readRecording(relativePath) {
 
 export function getSnapshotDirectory(name) {
   return getReferencePath(`recordings/snapshots/${name}`);
+}
+
+export function readSnapshotGrid(name) {
+  return parseOvalGrid(readRecording(`snapshots/${name}/ovation_aurora_latest.json`));
 }
 
 /** Returns the rows below the header of a CSV file without quoted fields. */

@@ -6,13 +6,8 @@ import {createObserver} from 'domain/observer';
 import {getCellIndex} from 'domain/oval';
 import {isVerdictAtLeast} from 'domain/verdict';
 import {computeVisibility} from 'domain/visibility';
-import {parseOvalGrid} from 'network/oval';
 import {CALGARY, EDINBURGH, HELSINKI, HOBART, QUITO, TROMSO} from 'tests/coordinates';
-import {getSnapshotDirectory, readCsvRows, readRecording} from 'tests/recordings/recordings';
-
-function readGrid(snapshot) {
-  return parseOvalGrid(readRecording(`snapshots/${snapshot}/ovation_aurora_latest.json`));
-}
+import {getSnapshotDirectory, readCsvRows, readSnapshotGrid} from 'tests/recordings/recordings';
 
 it.each([
   ['2026-01-20T0611Z-kp7-grid-only', CALGARY, 'Overhead', 96, 99.2, 22.5],
@@ -29,7 +24,7 @@ it.each([
     observer: createObserver(coordinates),
     time,
     kp: null,
-    grid: readGrid(snapshot),
+    grid: readSnapshotGrid(snapshot),
   });
 
   expect(visibility).toMatchObject({
@@ -39,7 +34,7 @@ it.each([
 });
 
 it('fills the false zeros beside the pole', () => {
-  expect(readGrid('2027-01-02T1729Z-quiet').cells[getCellIndex(-89, 0)]).toBe(9);
+  expect(readSnapshotGrid('2027-01-02T1729Z-quiet').cells[getCellIndex(-89, 0)]).toBe(9);
 });
 
 it('matches AACGM latitudes from 40° to 80° within 0.2°', () => {

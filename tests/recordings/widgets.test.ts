@@ -1,11 +1,7 @@
-import {readSnapshotResponse} from 'dev/replay/snapshot';
-import {ovalFeed, parseOvalGrid} from 'network/oval';
-import {SWPC_BASE_URL} from 'network/swpc';
-import {getSnapshotDirectory} from 'tests/recordings/recordings';
+import {ovalFeed} from 'network/oval';
+import {readSnapshotGrid} from 'tests/recordings/recordings';
 import {createWidgetServices, listTexts} from 'tests/widgetFrames';
 import {updateWidgets} from 'widgets/updateWidgets';
-
-const GRID_URL = `${SWPC_BASE_URL}/json/ovation_aurora_latest.json`;
 
 describe.each(['storm', 'southernHemisphere'])('in the %s scenario', scenario => {
   it.each([
@@ -16,7 +12,7 @@ describe.each(['storm', 'southernHemisphere'])('in the %s scenario', scenario =>
   ])('the payload with the grid of %s is under 50 KB', async snapshotName => {
     const services = await createWidgetServices({scenario}, {getCloud: () => 30});
     const time = services.clock.getTime();
-    const {cells} = parseOvalGrid(readSnapshotResponse(getSnapshotDirectory(snapshotName), GRID_URL).body);
+    const {cells} = readSnapshotGrid(snapshotName);
     services.queryClient.setQueryData(ovalFeed.queryKey, {fetchedAt: time, value: {cells, observedAt: time}});
 
     await updateWidgets(services);
