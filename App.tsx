@@ -10,6 +10,7 @@ import {AppContent} from 'components/screens/AppContent';
 import {CrashScreen} from 'components/screens/CrashScreen';
 import {ServicesContext} from 'hooks/useServices';
 import {ToastProvider} from 'hooks/useToast';
+import {dailyKpFeed} from 'network/dailyKp';
 import type {Services} from 'services/appServices';
 import {PALETTE} from 'theme/colors';
 import {logError} from 'utils/logger';
@@ -24,8 +25,9 @@ function handleRenderError(error: unknown): void {
 
 export function App({services}: AppProps): ReactNode {
   // A cached download could be the cause of the crash, and would cause it again.
+  // The daily Kp values stay, because NOAA serves only the last 30 days of them.
   function handleRestart(): void {
-    services.queryClient.clear();
+    services.queryClient.removeQueries({predicate: query => query.queryKey[0] !== dailyKpFeed.queryKey[0]});
   }
 
   return (

@@ -67,6 +67,8 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: false,
       },
     ],
+    // The app is in English, and a mirrored layout would swap east and west on the compass.
+    ['expo-localization', {supportsRTL: false}],
     ['expo-sensors', {motionPermission: false}],
     ['react-native-maps', {androidGoogleMapsApiKey: googleMapsKey}],
     './plugins/withBackgroundLaunch.ts',

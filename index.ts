@@ -7,7 +7,7 @@ import {createDeviceAdapters} from 'services/device/adapters';
 import {defineBackgroundTasks} from 'services/device/scheduler';
 import {registerWidgetHandler} from 'services/device/widgets';
 import {createServices} from 'services/services';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 
 const services = createServices(createDeviceAdapters());
 

@@ -29,6 +29,7 @@ function createPlatformProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
       '<rootDir>/tests/setup/nativeModules.ts',
+      '<rootDir>/tests/setup/timers.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/console.ts', '<rootDir>/tests/setup/appState.ts'],
   });

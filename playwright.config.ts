@@ -18,7 +18,6 @@ export default defineConfig({
     {name: '320x568', use: {viewport: {width: 320, height: 568}}, metadata: {insets: {top: 20, bottom: 0}}},
     {
       name: '430x932',
-      grep: /@layout/,
       use: {viewport: {width: 430, height: 932}},
       metadata: {insets: {top: 59, bottom: 34}},
     },

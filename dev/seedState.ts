@@ -4,7 +4,7 @@ import {refreshFeed} from 'network/feed';
 import {solarWindFeed} from 'network/solarWind';
 import {LOCATIONS_STORE} from 'storage/locations';
 import {PREFERENCES_STORE} from 'storage/preferences';
-import {downloadCheckFeeds} from 'tasks/downloadCheckFeeds';
+import {downloadCheckFeeds} from 'tasks/alerts/downloadCheckFeeds';
 import {refreshEntitlement} from 'tasks/entitlement';
 import {MINUTE_MS} from 'utils/duration';
 

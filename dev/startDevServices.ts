@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {openURL} from 'expo-linking';
 
 import {type DevSettings, GRANTED_PERMISSIONS, parseDevSettings} from 'dev/devOptions';
 import {DevState} from 'dev/devState';
+import {devStorage} from 'dev/devStorage';
 import {createFakeServices, type FakeServices} from 'dev/fakeServices';
 import {seedFeedCache, seedOnboardedState, seedSolarWindHistory} from 'dev/seedState';
 import {FEED_CACHE_KEY} from 'storage/feedCache';
@@ -13,19 +13,19 @@ const DEV_SETTINGS_KEY = 'devSettings';
 const OFFLINE_CACHE_AGE_MINUTES = 48;
 
 function saveDevSettings(settings: DevSettings): void {
-  void AsyncStorage.setItem(DEV_SETTINGS_KEY, JSON.stringify(settings));
+  void devStorage.setItem(DEV_SETTINGS_KEY, JSON.stringify(settings));
 }
 
 /** Creates the fakes from the stored developer settings and `changes`. `onboarded=true` skips onboarding. */
 export async function startDevServices(changes: Record<string, string>): Promise<FakeServices> {
   const isOnboarded = changes.onboarded === 'true';
-  const storedSettings = JSON.parse((await AsyncStorage.getItem(DEV_SETTINGS_KEY)) ?? '{}') as object;
+  const storedSettings = JSON.parse((await devStorage.getItem(DEV_SETTINGS_KEY)) ?? '{}') as object;
   const settings = parseDevSettings({...(isOnboarded && GRANTED_PERMISSIONS), ...storedSettings, ...changes});
   saveDevSettings(settings);
 
   // The scenario's clock starts over, so earlier downloads would lie in its future.
-  await AsyncStorage.removeItem(FEED_CACHE_KEY);
-  const services = createFakeServices(new DevState(settings, saveDevSettings), AsyncStorage);
+  await devStorage.removeItem(FEED_CACHE_KEY);
+  const services = createFakeServices(new DevState(settings, saveDevSettings), devStorage);
   services.system.openedUrlListeners.addListener(url => {
     if (url.startsWith('https:')) {
       void openURL(url);

@@ -53,6 +53,12 @@ describe('3-hourly Kp', () => {
     expect(computeSpaceWeather({kp: KP}, TIME).kp).toEqual({value: 6, updatedAt: TIME, isStale: false});
   });
 
+  it('is missing when later intervals show that the clock was set back', () => {
+    const kp = createDownload(['15', '18', '21'].map(hour => ({time: Date.parse(`2026-10-10T${hour}:00Z`), kp: 6})));
+
+    expect(computeSpaceWeather({kp}, TIME).kp).toBeNull();
+  });
+
   it('is stale when the newest interval started over 6.5 hours ago', () => {
     const kp = createDownload([{time: Date.parse('2026-10-10T09:00Z'), kp: 6}]);
 

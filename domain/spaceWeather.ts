@@ -49,6 +49,14 @@ function combineSolarWind({solarWind, fallbackSolarWind}: FeedData): SolarWindSa
   return fallbackSolarWind ? mergeSolarWind([], [...fallbackSolarWind.value, ...samples]) : samples;
 }
 
+/** NOAA publishes at most one row early. More of them mean that the device's clock was set back. */
+function readKp(download: FeedData['kp'], endedSamples: KpSample[], time: number): Reading | null {
+  const newest = endedSamples.at(-1);
+  return download && newest && download.value.length - endedSamples.length <= 1
+    ? readIntervalKp(newest, download.fetchedAt, time)
+    : null;
+}
+
 function readMinuteKp(samples: KpSample[], time: number): Reading | null {
   const newest = samples.at(-1);
   return newest ? createReading(computeHourlyMaxKp(samples, newest.time) ?? newest.kp, newest.time, time) : null;
@@ -68,7 +76,6 @@ function readEstimatedKp(drivers: WindDrivers, kp: Reading | null, time: number)
 export function computeSpaceWeather(feeds: FeedData, time: number): SpaceWeather {
   // A row that was premature when it was downloaded stays unreliable after its interval has ended.
   const kpSamples = feeds.kp ? selectEndedIntervals(feeds.kp.value, Math.min(time, feeds.kp.fetchedAt)) : [];
-  const newestKp = kpSamples.at(-1);
   const solarWind = combineSolarWind(feeds);
   const windDrivers = computeWindDrivers(solarWind);
   const speedSamples = extractValues(solarWind, sample => sample.speed);
@@ -76,7 +83,7 @@ export function computeSpaceWeather(feeds: FeedData, time: number): SpaceWeather
   const bzSamples = extractValues(solarWind, sample => sample.bz);
   const magnetometers = [feeds.primaryGoes, feeds.secondaryGoes].flatMap(download => download?.value ?? []);
 
-  const kp = feeds.kp && newestKp ? readIntervalKp(newestKp, feeds.kp.fetchedAt, time) : null;
+  const kp = readKp(feeds.kp, kpSamples, time);
   const minuteKp = readMinuteKp(feeds.minuteKp?.value ?? [], time);
   const estimatedKp = readEstimatedKp(windDrivers, kp, time);
 

@@ -7,6 +7,6 @@ export async function seedStores(page, valuesByKey) {
     JSON.stringify({version: STORAGE_FORMAT_VERSION, value}),
   ]);
   await page.addInitScript(entries => {
-    entries.forEach(([key, text]) => localStorage.setItem(key, localStorage.getItem(key) ?? text));
+    entries.forEach(([key, text]) => localStorage.setItem(`dev:${key}`, localStorage.getItem(`dev:${key}`) ?? text));
   }, items);
 }

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import type {MagnetometerSeries} from 'domain/magnetometer';
 import {sortSeries} from 'domain/series';
-import {createMeasurementSchema, parseRows, requireRows, utcTimeSchema} from 'network/parsing';
+import {createMeasurementSchema, parseMinuteRows, requireRows, utcTimeSchema} from 'network/parsing';
 import {createSwpcFeed} from 'network/swpc';
 import {MINUTE_MS} from 'utils/duration';
 
@@ -19,7 +19,7 @@ const rowSchema = z.object({
 });
 
 export function parseMagnetometer(text: string): MagnetometerSeries {
-  const rows = sortSeries(parseRows(text, rowSchema).map(row => ({...row, time: row.time_tag})));
+  const rows = sortSeries(parseMinuteRows(text, rowSchema).map(row => ({...row, time: row.time_tag})));
   // NOAA reassigns the feeds. The step between two satellites' rows would look like an onset.
   const {satellite} = requireRows(rows)[rows.length - 1];
 

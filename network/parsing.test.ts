@@ -50,6 +50,12 @@ it.each([
   expect(parseKp(JSON.stringify([{time_tag: '2027-01-02T12:00', Kp: 2}, badRow]))).toEqual([{time: TIME, kp: 2}]);
 });
 
+it('skips a lone row that is dated a day ahead', () => {
+  const rows = ['02T11:59', '03T12:00', '02T12:00'].map(timeTag => ({time_tag: `2027-01-${timeTag}`, estimated_kp: 2}));
+
+  expect(parseMinuteKp(JSON.stringify(rows)).at(-1).time).toBe(TIME);
+});
+
 it('reads a fill value as missing and keeps the rest of its row', () => {
   const text = '[["time_tag", "speed", "density", "by", "bz"], ["2027-01-02T12:00Z", -9999, null, -999.9, -4]]';
 

@@ -1,8 +1,12 @@
 import {z} from 'zod';
 
+import {MINUTE_MS} from 'utils/duration';
+
 /** Matches a bare NaN or Infinity in the position of a JSON value. */
 const NON_FINITE_VALUE = /([:,[]\s*)(?:NaN|-?Infinity)(?=\s*[,\]}])/g;
 const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)Z?$/;
+
+const MAX_LEAD_MS = 30 * MINUTE_MS;
 
 const rowsSchema = z.array(z.unknown());
 const headerSchema = z.array(z.string());
@@ -49,6 +53,13 @@ function convertTableToObjects(rows: unknown[]): unknown[] {
 export function parseRows<Row>(text: string, rowSchema: z.ZodType<Row>): Row[] {
   const rows = convertTableToObjects(rowsSchema.parse(parseJson(text)));
   return rows.map(row => rowSchema.safeParse(row).data).filter(row => row !== undefined);
+}
+
+/** Like parseRows, but also skips a lone row far ahead of all others, which would make the feed look stale. */
+export function parseMinuteRows<Row extends {time_tag: number}>(text: string, rowSchema: z.ZodType<Row>): Row[] {
+  const rows = parseRows(text, rowSchema);
+  const [, secondNewestTime = Infinity] = rows.map(row => row.time_tag).sort((first, second) => second - first);
+  return rows.filter(row => row.time_tag <= secondNewestTime + MAX_LEAD_MS);
 }
 
 export function requireRows<Row>(rows: Row[]): Row[] {

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {mergeSolarWind, type SolarWindSample} from 'domain/solarWind';
 import type {Feed} from 'network/feed';
 import {fetchBody} from 'network/http';
-import {parseRows, utcTimeSchema} from 'network/parsing';
+import {parseMinuteRows, utcTimeSchema} from 'network/parsing';
 import {densitySchema, fieldSchema, requireMeasurements, speedSchema} from 'network/solarWind';
 import {SWPC_BASE_URL} from 'network/swpc';
 import {floorTime, MINUTE_MS} from 'utils/duration';
@@ -21,7 +21,7 @@ const rowSchema = z.object({
 
 /** Reads the wind file or the magnetometer file. Both interleave three spacecraft, of which one is active. */
 export function parseRtsw(text: string): SolarWindSample[] {
-  const activeRows = parseRows(text, rowSchema).filter(row => row.active);
+  const activeRows = parseMinuteRows(text, rowSchema).filter(row => row.active);
   return requireMeasurements(
     activeRows.map(row => ({
       time: floorTime(row.time_tag, MINUTE_MS),

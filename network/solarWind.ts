@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {mergeSolarWind, type SolarWindSample} from 'domain/solarWind';
 import type {Feed} from 'network/feed';
 import {fetchBody} from 'network/http';
-import {createMeasurementSchema, parseRows, requireRows, utcTimeSchema} from 'network/parsing';
+import {createMeasurementSchema, parseMinuteRows, requireRows, utcTimeSchema} from 'network/parsing';
 import {SWPC_BASE_URL} from 'network/swpc';
 import {MINUTE_MS} from 'utils/duration';
 
@@ -29,7 +29,9 @@ export function requireMeasurements(samples: SolarWindSample[]): SolarWindSample
 }
 
 export function parseSolarWind(text: string): SolarWindSample[] {
-  return requireMeasurements(parseRows(text, rowSchema).map(({time_tag, ...values}) => ({time: time_tag, ...values})));
+  return requireMeasurements(
+    parseMinuteRows(text, rowSchema).map(({time_tag, ...values}) => ({time: time_tag, ...values})),
+  );
 }
 
 /** Each download holds one hour, which is merged into the cached six. */

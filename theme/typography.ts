@@ -22,7 +22,7 @@ export const TEXT_VARIANTS = {
 
 const COMPACT_MAX_SCALE = 1.3;
 
-/** For text in a control, a badge or a fixed column, which has little room to grow. */
-export function createCompactVariant(variant: TextVariant): TextVariant {
-  return {...variant, lineHeight: variant.lineHeight - 1, maxScale: Math.min(variant.maxScale, COMPACT_MAX_SCALE)};
+/** Returns the system's `fontScale`, limited for `variant`. */
+export function computeTextScale(variant: TextVariant, fontScale: number, isCompact: boolean): number {
+  return Math.min(fontScale, variant.maxScale, isCompact ? COMPACT_MAX_SCALE : Infinity);
 }

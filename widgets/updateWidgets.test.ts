@@ -1,5 +1,5 @@
 import {LOCATIONS_STORE} from 'storage/locations';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {createTestServices, restartServices} from 'tests/createTestServices';
 import {createWidgetServices} from 'tests/widgetFrames';
 import {updateWidgets} from 'widgets/updateWidgets';

@@ -20,7 +20,7 @@ export function FullBleedScroll(scrollProps: ComponentProps<typeof ScrollContent
 
   return (
     <Column flex={1} background="background">
-      <ScrollContent {...scrollProps} onScroll={handleScroll} scrollEventThrottle={50} />
+      <ScrollContent {...scrollProps} refreshOffset={insets.top} onScroll={handleScroll} scrollEventThrottle={50} />
       <Animated.View
         style={{
           position: 'absolute',

@@ -10,11 +10,18 @@ import {GAP, SCREEN_MARGIN} from 'theme/layout';
 interface ScrollContentProps extends ScrollViewProps {
   /** Enables pull to refresh. The indicator shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
+  /** The distance from the top to the refresh indicator. */
+  refreshOffset?: number;
   ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** A screen's scrolling column of cards. It ends above the home bar. */
-export function ScrollContent({onRefresh, contentContainerStyle, ...scrollProps}: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  onRefresh,
+  refreshOffset,
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollContentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const [isRefreshing, handleRefresh] = useBusyAction(async () => {
@@ -30,6 +37,7 @@ export function ScrollContent({onRefresh, contentContainerStyle, ...scrollProps}
           <RefreshControl
             refreshing={isRefreshing}
             onRefresh={handleRefresh}
+            progressViewOffset={refreshOffset}
             tintColor={PALETTE.text}
             colors={[PALETTE.accent]}
             progressBackgroundColor={PALETTE['surface.raised']}

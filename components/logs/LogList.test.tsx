@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {ALERT_LOG_STORE} from 'storage/alertLog';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
 import {createAlertEvent} from 'tests/sampleEntries';
 import {updateStore} from 'tests/updateStore';

@@ -123,9 +123,9 @@ describe('scrubbing', () => {
   it('steps one frame for a screen reader', async () => {
     await renderMap();
 
-    await fireAccessibilityAction(screen.getByRole('slider'), 'increment');
+    await fireAccessibilityAction(screen.getByRole('adjustable'), 'increment');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({text: '22:46, Visible'});
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '22:46, Visible'});
   });
 });
 

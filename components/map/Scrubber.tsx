@@ -63,7 +63,7 @@ export function Scrubber({player, valueText, onUnlock}: ScrubberProps): ReactNod
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Time"
           aria-valuetext={valueText}
           {...createStepActionProps(handleStep)}

@@ -5,7 +5,7 @@ import {RED_TEXT} from 'components/nightWatch/textStyles';
 import {SecondaryText} from 'components/text';
 import {describeAlertOutcome} from 'content/alerts/logs';
 import {ALERT_LEVEL_NAMES} from 'content/alerts/notifications';
-import {BACKGROUND_BLOCKERS} from 'domain/alertBlockers';
+import {BACKGROUND_BLOCKERS} from 'domain/alerts/blockers';
 import {isFresh} from 'domain/freshness';
 import {useAlertStatus} from 'hooks/alerts/useAlertStatus';
 import {useFormatter} from 'hooks/useFormatter';

@@ -64,9 +64,9 @@ export function ReadingCard({
         style={[StyleSheet.absoluteFill, {backgroundColor: PALETTE.surface, borderRadius: CARD_RADIUS}]}
       />
       <Row justify="space-between" gap={4} style={styles.passThrough}>
-        <CaptionText weight="bold" aria-hidden style={styles.inert}>
-          {label}
-        </CaptionText>
+        <Column aria-hidden style={[styles.inert, {flexShrink: 1}]}>
+          <CaptionText weight="bold">{label}</CaptionText>
+        </Column>
         <ExplanationButton explanation={explanation} caption={age} />
       </Row>
       <Column aria-hidden gap={2} style={[styles.inert, {marginTop: -10}]}>

@@ -18,20 +18,26 @@ import {ShotScreen} from 'components/screens/ShotScreen';
 import {ShotsScreen} from 'components/screens/ShotsScreen';
 import {TabsNavigator} from 'components/screens/TabsNavigator';
 import {WidgetsScreen} from 'components/screens/WidgetsScreen';
+import {useBackgroundRegistration} from 'hooks/alerts/useBackgroundRegistration';
 import {useDailyKpFeed} from 'hooks/feeds/useDailyKpFeed';
 import {usePositionRefresh} from 'hooks/location/usePositionRefresh';
-import {useForegroundChecks} from 'hooks/useForegroundChecks';
+import {useForegroundChecks} from 'hooks/alerts/useForegroundChecks';
 import {useLinking} from 'hooks/useLinking';
 import {useWidgetUpdates} from 'hooks/widgets/useWidgetUpdates';
 import type {RootParamList} from 'routes';
 import {NAVIGATION_THEME} from 'theme/navigation';
 
+// The full-screen back swipe of iOS would compete with sliders and charts. The edge swipe remains.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const Stack = createNativeStackNavigator<RootParamList>();
 
 /** A component of its own, so that new conditions do not render the navigator again. */
 function ForegroundTasks(): ReactNode {
-  usePositionRefresh();
-  useForegroundChecks();
+  useBackgroundRegistration();
+  // A check before the refresh could alert for a position that the user has left.
+  const isPositionRefreshed = usePositionRefresh();
+  useForegroundChecks(isPositionRefreshed);
   useWidgetUpdates();
   // The feed holds only 30 days, so History would have gaps if it were downloaded only there.
   useDailyKpFeed();
@@ -42,7 +48,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} linking={useLinking()}>
       <ForegroundTasks />
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="tabs" component={TabsNavigator} />
         <Stack.Screen name="forecast" component={ForecastScreen} />
         <Stack.Screen name="history" component={HistoryScreen} />

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {changeAppState, createAppServices, pressButton, renderApp} from 'tests/renderApp';
 import {updateStore} from 'tests/updateStore';
 import {HOUR_MS} from 'utils/duration';

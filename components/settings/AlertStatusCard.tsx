@@ -5,7 +5,7 @@ import {TextButton} from 'components/content/TextButton';
 import {Column, Icon, type IconName, Row, Separator} from 'components/core';
 import {BodyText, SecondaryText} from 'components/text';
 import {describeLastBackgroundCheck} from 'content/alerts/status';
-import type {AlertReadiness} from 'domain/alertBlockers';
+import type {AlertReadiness} from 'domain/alerts/blockers';
 import {useAlertStatus} from 'hooks/alerts/useAlertStatus';
 import {useTestAlert} from 'hooks/alerts/useTestAlert';
 import {useConditions} from 'hooks/useConditions';

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {Text, type TextProps, type TextStyle, useWindowDimensions} from 'react-native';
 
 import {type ColorToken, PALETTE} from 'theme/colors';
-import {createCompactVariant, FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant} from 'theme/typography';
+import {computeTextScale, FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant} from 'theme/typography';
 
-interface StyledTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
+interface StyledTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
   color?: ColorToken;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
@@ -12,29 +12,27 @@ interface StyledTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   isCompact?: boolean;
 }
 
-function createTextComponent(
-  baseVariant: TextVariant,
-  defaultColor: ColorToken,
-): (props: StyledTextProps) => ReactNode {
+function createTextComponent(variant: TextVariant, defaultColor: ColorToken): (props: StyledTextProps) => ReactNode {
   return function StyledText({
     color = defaultColor,
-    weight = baseVariant.weight,
+    weight = variant.weight,
     align,
-    isCompact,
+    isCompact = false,
     style,
     ...textProps
   }) {
-    const variant = isCompact ? createCompactVariant(baseVariant) : baseVariant;
+    // The system's text size is applied here: on Android, maxFontSizeMultiplier does not limit the line height.
+    const scale = computeTextScale(variant, useWindowDimensions().fontScale, isCompact);
     const variantStyle: TextStyle = {
       color: PALETTE[color],
       fontFamily: FONT_FAMILIES[weight],
-      fontSize: variant.fontSize,
-      lineHeight: variant.lineHeight,
+      fontSize: scale * variant.fontSize,
+      lineHeight: scale * variant.lineHeight,
       textAlign: align,
       // Text wraps inside a row instead of overflowing it.
       flexShrink: 1,
     };
-    return <Text maxFontSizeMultiplier={variant.maxScale} {...textProps} style={[variantStyle, style]} />;
+    return <Text allowFontScaling={false} {...textProps} style={[variantStyle, style]} />;
   };
 }
 

@@ -1,5 +1,5 @@
 import {formatDuration, type Formatter} from 'content/format';
-import type {AlertBlocker, AlertBlockerInput} from 'domain/alertBlockers';
+import type {AlertBlocker, AlertBlockerInput} from 'domain/alerts/blockers';
 import {formatIsoDate, type IsoDate} from 'utils/timeZone';
 
 interface BlockerContext extends Pick<AlertBlockerInput, 'time' | 'uncheckedSince'> {

@@ -12,7 +12,7 @@ import {capitalizeText} from 'content/format';
 import {DEV_OPTIONS, type DevOptionName} from 'dev/devOptions';
 import type {FakeServices} from 'dev/fakeServices';
 import {useDisclosure} from 'hooks/useDisclosure';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {applyAlpha} from 'theme/colors';
 
 interface DevMenuProps {
@@ -61,7 +61,7 @@ export function DevMenu({services, onChange, onReset}: DevMenuProps): ReactNode 
           borderRadius: 8,
           backgroundColor: applyAlpha('background', 0.7),
         }}>
-        <CaptionText color="warning" allowFontScaling={false}>
+        <CaptionText color="warning" isCompact>
           {settings.scenario === 'liveProviders' ? 'Live data' : 'Sample data'}
         </CaptionText>
       </Pressable>

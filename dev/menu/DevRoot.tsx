@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {type ReactNode, useEffect, useState} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {App} from 'App';
 import {openLinkInBrowser} from 'dev/browser';
+import {clearDevStorage} from 'dev/devStorage';
 import type {FakeServices} from 'dev/fakeServices';
 import {DevMenu} from 'dev/menu/DevMenu';
 import {NotificationBanner} from 'dev/menu/NotificationBanner';
@@ -33,7 +33,7 @@ export function DevRoot({initialChanges, hasOverlay}: DevRootProps): ReactNode {
   async function handleReset(): Promise<void> {
     setServices(null);
     openLinkInBrowser(DEEP_LINKS.now);
-    await AsyncStorage.clear();
+    await clearDevStorage();
     setServices(await startDevServices({}));
   }
 

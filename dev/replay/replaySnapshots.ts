@@ -11,7 +11,7 @@ import type {Coordinates} from 'domain/sphere';
 import type {SubstormPhase} from 'domain/substorm';
 import type {Verdict} from 'domain/verdict';
 import {createServices} from 'services/services';
-import {type CheckResult, runAlertCheck} from 'tasks/runAlertCheck';
+import {type CheckResult, runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {roundToDigits} from 'utils/math';
 
 interface ReplayOptions extends Coordinates {

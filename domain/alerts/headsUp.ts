@@ -6,7 +6,7 @@ import type {Observer} from 'domain/observer';
 import {isDarkAt} from 'domain/sky';
 import {addDaysToDate, getZonedDate, type IsoDate, parseZonedTime} from 'utils/timeZone';
 
-const WINDOW = {start: '12:00', end: '16:00'};
+const DELIVERY_WINDOW = {start: '12:00', end: '16:00'};
 /** With EXCEPTIONAL_KP_MARGIN, this makes "exceptional" at least a G1 storm at every latitude. */
 const MIN_THRESHOLD_KP = 2.67;
 const EXCEPTIONAL_KP_MARGIN = 2;
@@ -32,8 +32,8 @@ export function isNightExceptional(peakKp: number | null, meanCloud: number | nu
  */
 export function findHeadsUpTime(time: number, timeZone: string, lastSentDate: IsoDate | null): number | null {
   const today = getZonedDate(time, timeZone);
-  const date = time < parseZonedTime(today, WINDOW.end, timeZone) ? today : addDaysToDate(today, 1);
-  return date === lastSentDate ? null : Math.max(time, parseZonedTime(date, WINDOW.start, timeZone));
+  const date = time < parseZonedTime(today, DELIVERY_WINDOW.end, timeZone) ? today : addDaysToDate(today, 1);
+  return date === lastSentDate ? null : Math.max(time, parseZonedTime(date, DELIVERY_WINDOW.start, timeZone));
 }
 
 /** The device's midday can be night at a remote location. The dark afternoon of a polar winter does not count. */

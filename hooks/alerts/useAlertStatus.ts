@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import {describeBlocker} from 'content/alerts/status';
-import {type AlertBlocker, type AlertReadiness, computeAlertReadiness, findAlertBlockers} from 'domain/alertBlockers';
+import {type AlertBlocker, type AlertReadiness, computeAlertReadiness, findAlertBlockers} from 'domain/alerts/blockers';
 import {getFreshValue} from 'domain/freshness';
 import type {SavedLocation} from 'domain/location';
 import {findNextDarkDate, findTonight} from 'domain/night';

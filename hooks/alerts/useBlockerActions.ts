@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
-import type {AlertBlocker} from 'domain/alertBlockers';
+import type {AlertBlocker} from 'domain/alerts/blockers';
 import {useAlertSettings} from 'hooks/alerts/useAlertSettings';
 import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useOpenSettingsAction} from 'hooks/useOpenSettingsAction';

@@ -6,13 +6,13 @@ import {MINUTE_MS} from 'utils/duration';
 
 /** Runs the alert check at once and then every minute, while the calling screen is visible. */
 export function useNightWatchChecks(): void {
-  const startCheck = useAlertCheck();
+  const runCheck = useAlertCheck();
   const isScreenActive = useIsScreenActive();
   useEffect(() => {
     if (isScreenActive) {
-      startCheck('nightWatch');
-      const timer = setInterval(() => startCheck('nightWatch'), MINUTE_MS);
+      void runCheck('nightWatch');
+      const timer = setInterval(() => void runCheck('nightWatch'), MINUTE_MS);
       return () => clearInterval(timer);
     }
-  }, [startCheck, isScreenActive]);
+  }, [runCheck, isScreenActive]);
 }

@@ -1,7 +1,9 @@
 import {useMemo} from 'react';
 
+import {needsLargeFeeds} from 'domain/alerts/cadence';
+import {computeConditions} from 'domain/conditions';
 import type {FeedData} from 'domain/feedData';
-import {isDarkAt} from 'domain/sky';
+import {getObserver} from 'domain/observer';
 import type {Coordinates} from 'domain/sphere';
 import {type FeedQuery, useFeed} from 'hooks/feeds/useFeed';
 import {useGoesFeeds} from 'hooks/feeds/useGoesFeeds';
@@ -15,17 +17,20 @@ import {scalesFeed} from 'network/scales';
 
 export type FeedQueries = Record<keyof FeedData, FeedQuery<unknown>>;
 
-/** Keeps the feeds behind the verdict current. The large ones cannot change it by day, so they pause until dark. */
+/** Keeps the feeds behind the verdict current. The large ones pause by day and on a quiet night. */
 export function useFeedQueries(coordinates: Coordinates, time: number): {queries: FeedQueries; feedData: FeedData} {
-  const isDark = isDarkAt(coordinates, time);
   const kp = useFeed(kpFeed);
   const minuteKp = useFeed(minuteKpFeed);
   const kpForecast = useFeed(kpForecastFeed);
   const scales = useFeed(scalesFeed);
   const {solarWind, fallbackSolarWind} = useSolarWindFeeds();
   const cloud = useFeed(createCloudFeed(coordinates));
-  const oval = useOvalFeed(isDark);
-  const {primaryGoes, secondaryGoes} = useGoesFeeds(isDark);
+  const areLargeFeedsEnabled = useMemo(() => {
+    const activityData = {kp: kp.data, minuteKp: minuteKp.data, solarWind: solarWind.data};
+    return needsLargeFeeds(computeConditions(activityData, getObserver(coordinates), time));
+  }, [kp.data, minuteKp.data, solarWind.data, coordinates, time]);
+  const oval = useOvalFeed(areLargeFeedsEnabled);
+  const {primaryGoes, secondaryGoes} = useGoesFeeds(areLargeFeedsEnabled);
 
   const feedData = useMemo(
     () => ({

@@ -16,6 +16,8 @@ export function useQueryLifecycle(): boolean {
   useEffect(() => system.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline)), [system]);
 
   useEffect(() => {
+    // Android can mount the app again in a runtime that last saw it go to the background.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', state => {
       focusManager.setFocused(state !== 'background');
       if (state === 'background') {

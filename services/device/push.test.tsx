@@ -3,9 +3,17 @@ import {Platform} from 'react-native';
 
 import {createDevicePushGateway} from 'services/device/push';
 
-// Under Jest the library would detect Expo Go, and warn on import.
-jest.mock('expo', () => ({...jest.requireActual('expo'), isRunningInExpoGo: () => false}));
-jest.mock('expo-notifications');
+// The library's entry point needs native modules that Jest lacks, so only its enums are real.
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const ALERT = {id: 'alert-1', title: 'GO NOW', body: 'Look up.', url: 'aurora-alert://map', isTimeSensitive: true};
 

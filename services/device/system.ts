@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import {addEventListener, getInitialURL, openSettings, openURL, sendIntent} from 'expo-linking';
+import {addEventListener, clearInitialURL, getLinkingURL, openSettings, openURL, sendIntent} from 'expo-linking';
 import {getCalendars, getLocales} from 'expo-localization';
 import {Platform} from 'react-native';
 
@@ -25,9 +25,17 @@ export const deviceSystem: SystemService = {
   async openUrl(url) {
     await openURL(url);
   },
-  getLaunchUrl: getInitialURL,
+  getLaunchUrl() {
+    // getInitialURL misses the link when iOS first launched the process for a background task.
+    const url = getLinkingURL();
+    clearInitialURL();
+    return Promise.resolve(url);
+  },
   subscribeToLinks(listener) {
-    const subscription = addEventListener('url', event => listener(event.url));
+    const subscription = addEventListener('url', event => {
+      clearInitialURL();
+      listener(event.url);
+    });
     return () => subscription.remove();
   },
 };

@@ -1,5 +1,5 @@
 import {QUIET_ACTIVITY} from 'dev/activity';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {MINUTE_MS} from 'utils/duration';
 
 /**

@@ -3,9 +3,9 @@ import {randomLcg} from 'd3-random';
 
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
-import {createCheckContext} from 'tasks/checkContext';
+import {createCheckContext} from 'tasks/alerts/checkContext';
 import {saveEntitlement} from 'tasks/entitlement';
-import {processNightAlert} from 'tasks/nightAlerts';
+import {processNightAlert} from 'tasks/alerts/nightAlerts';
 import {createTestServices, restartServices} from 'tests/createTestServices';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/duration';
 import {clampValue} from 'utils/math';

@@ -17,7 +17,7 @@ import {ovalFeed} from 'network/oval';
 import {rtswFeed} from 'network/rtsw';
 import {scalesFeed} from 'network/scales';
 import {solarWindFeed} from 'network/solarWind';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {createTestServices} from 'tests/createTestServices';
 import {HOUR_MS} from 'utils/duration';
 

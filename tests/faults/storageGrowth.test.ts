@@ -2,7 +2,7 @@ import {range, sum} from 'd3-array';
 
 import {computeNoise} from 'dev/activity';
 import {ALERT_LOG_STORE, CHECK_HISTORY_STORE} from 'storage/alertLog';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {createTestServices} from 'tests/createTestServices';
 import {DAY_MS, HOUR_MS} from 'utils/duration';
 

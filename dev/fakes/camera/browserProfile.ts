@@ -1,7 +1,7 @@
 import {type FakeCameraProfile, PHONE_PROFILE} from 'dev/fakes/camera/profile';
 import type {CameraFrame} from 'domain/exposure/frameStack';
 
-const FILES_KEY = 'devShotFiles';
+const FILES_KEY = 'dev:shotFiles';
 /** Low enough that dozens of shots fit in localStorage. */
 const JPEG_QUALITY = 0.85;
 

@@ -47,6 +47,33 @@ it('alerts as soon as the verdict on screen rises', async () => {
   expect(services.push.getDelivered()).toHaveLength(1);
 });
 
+it('alerts as soon as failed feeds recover', async () => {
+  const services = await createAppServices({scenario: 'allFeedsFailing'});
+  await renderApp(services);
+  services.devState.updateScenario({failingUrlParts: []});
+
+  await passMinutes(services, 1);
+
+  expect(services.push.getDelivered()).toHaveLength(1);
+});
+
+it('sends no alert for the saved position while the current one is being determined', async () => {
+  const services = await createAppServices();
+  services.location.getCurrentPosition = () => new Promise(() => undefined);
+
+  await renderApp(services);
+
+  expect(services.push.getDelivered()).toEqual([]);
+});
+
+it('registers background checks before the first check completes', async () => {
+  const services = await createAppServices({scenario: 'loading'});
+
+  await renderApp(services);
+
+  expect(services.scheduler.intervalMinutes).toBe(15);
+});
+
 it('does not repeat the check when a new entitlement cannot be saved', async () => {
   const services = await createAppServices({scenario: 'quiet'});
   services.devState.updateSettings({subscription: 'pro'});

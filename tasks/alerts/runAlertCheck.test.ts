@@ -3,7 +3,7 @@ import {range} from 'd3-array';
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {ALERT_LOG_STORE, CHECK_HISTORY_STORE} from 'storage/alertLog';
 import {ENTITLEMENT_STORE} from 'storage/entitlement';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {loadSelectedLocation} from 'tasks/savedLocations';
 import {createTestServices, restartServices} from 'tests/createTestServices';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';

@@ -1,6 +1,6 @@
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {ALERT_SETTINGS_STORE} from 'storage/alertSettings';
-import {runAlertCheck} from 'tasks/runAlertCheck';
+import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
 import {addLocation} from 'tasks/savedLocations';
 import {createTestServices, restartServices} from 'tests/createTestServices';
 

@@ -1,4 +1,4 @@
-import {computeAlertReadiness, findAlertBlockers} from 'domain/alertBlockers';
+import {computeAlertReadiness, findAlertBlockers} from 'domain/alerts/blockers';
 import {INITIAL_ALERT_STATE} from 'domain/alerts/rules';
 import {HOUR_MS} from 'utils/duration';
 

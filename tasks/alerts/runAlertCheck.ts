@@ -7,11 +7,11 @@ import {getFreshValue} from 'domain/freshness';
 import type {CoreServices} from 'services/services';
 import {CHECK_HISTORY_STORE, prependLogEntry} from 'storage/alertLog';
 import {CHECK_STATE_STORE} from 'storage/checkState';
-import {type CheckContext, createCheckContext} from 'tasks/checkContext';
-import {downloadCheckFeeds} from 'tasks/downloadCheckFeeds';
+import {type CheckContext, createCheckContext} from 'tasks/alerts/checkContext';
+import {downloadCheckFeeds} from 'tasks/alerts/downloadCheckFeeds';
 import {refreshEntitlement} from 'tasks/entitlement';
-import {processHeadsUp} from 'tasks/headsUp';
-import {processNightAlert} from 'tasks/nightAlerts';
+import {processHeadsUp} from 'tasks/alerts/headsUp';
+import {processNightAlert} from 'tasks/alerts/nightAlerts';
 import {loadSelectedLocation, refreshCurrentLocation} from 'tasks/savedLocations';
 import {SECOND_MS} from 'utils/duration';
 import {logWarning} from 'utils/logger';
@@ -25,6 +25,12 @@ export interface CheckResult {
   /** The entries that this check added to the alert log. */
   events: AlertEvent[];
   record: CheckRecord;
+}
+
+export async function scheduleBackgroundChecks({scheduler}: CoreServices, intervalMinutes: number): Promise<void> {
+  await scheduler
+    .scheduleChecks(intervalMinutes)
+    .catch(error => logWarning('scheduling of background checks failed', error));
 }
 
 async function recordCheck(
@@ -86,9 +92,7 @@ export async function runAlertCheck(services: CoreServices, trigger: CheckTrigge
     const record = await recordCheck(context, trigger, failedFeedCount);
     await services.feedCache.saveQueries();
     await updateWidgets(services);
-    await services.scheduler
-      .scheduleChecks(record.nextIntervalMinutes)
-      .catch(error => logWarning('scheduling of background checks failed', error));
+    await scheduleBackgroundChecks(services, record.nextIntervalMinutes);
     return {
       conditions: context.conditions,
       events: nightEvent ? [nightEvent, ...headsUpEvents] : headsUpEvents,

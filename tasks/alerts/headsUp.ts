@@ -8,8 +8,8 @@ import {computeNightOutlook} from 'domain/outlook';
 import type {AlertNotification} from 'services/push';
 import {ALERT_LOG_STORE} from 'storage/alertLog';
 import {CHECK_STATE_STORE} from 'storage/checkState';
-import {type CheckContext, logAlertEvent, saveCheckState} from 'tasks/checkContext';
-import {submitNotification} from 'tasks/submitNotification';
+import {type CheckContext, logAlertEvent, saveCheckState} from 'tasks/alerts/checkContext';
+import {submitNotification} from 'tasks/alerts/submitNotification';
 import {getZonedDate, type IsoDate} from 'utils/timeZone';
 
 interface HeadsUp {

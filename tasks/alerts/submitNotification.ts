@@ -1,6 +1,6 @@
 import type {AlertEvent} from 'domain/alerts/event';
 import type {AlertNotification} from 'services/push';
-import type {CheckContext} from 'tasks/checkContext';
+import type {CheckContext} from 'tasks/alerts/checkContext';
 import {logWarning} from 'utils/logger';
 
 /** Has the system show `notification` at `firedAt`, unless it already does. Resolves to false when it refuses. */

@@ -5,8 +5,8 @@ import {type AlertState, evaluateAlert} from 'domain/alerts/rules';
 import type {CoreServices} from 'services/services';
 import {ALERT_LOG_STORE} from 'storage/alertLog';
 import {CHECK_STATE_STORE} from 'storage/checkState';
-import {type CheckContext, logAlertEvent, saveCheckState} from 'tasks/checkContext';
-import {submitNotification} from 'tasks/submitNotification';
+import {type CheckContext, logAlertEvent, saveCheckState} from 'tasks/alerts/checkContext';
+import {submitNotification} from 'tasks/alerts/submitNotification';
 import {logWarning} from 'utils/logger';
 
 async function commitEvent(services: CoreServices, event: AlertEvent, alertState: AlertState): Promise<void> {
