@@ -5,15 +5,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionButton} from 'components/content/ActionButton';
 import {Badge} from 'components/content/Badge';
 import {Sheet} from 'components/content/Sheet';
-import {Column, Row} from 'components/core';
+import {Column, Icon, Row} from 'components/core';
 import {RadioOption} from 'components/form/RadioOption';
 import {CaptionText} from 'components/text';
 import {capitalizeText} from 'content/format';
 import {DEV_OPTIONS, type DevOptionName} from 'dev/devOptions';
 import type {FakeServices} from 'dev/fakeServices';
+import {RunCheckButton} from 'dev/menu/RunCheckButton';
 import {useDisclosure} from 'hooks/useDisclosure';
-import {runAlertCheck} from 'tasks/alerts/runAlertCheck';
-import {applyAlpha} from 'theme/colors';
+import {applyAlpha, PALETTE} from 'theme/colors';
 
 interface DevMenuProps {
   services: FakeServices;
@@ -31,11 +31,6 @@ export function DevMenu({services, onChange, onReset}: DevMenuProps): ReactNode 
   const insets = useSafeAreaInsets();
   const [isMenuOpen, openMenu, closeMenu] = useDisclosure();
   const {settings} = services.devState;
-
-  async function handleRunCheck(): Promise<void> {
-    closeMenu();
-    await runAlertCheck(services, 'background');
-  }
 
   function renderValue(name: DevOptionName, value: string): ReactNode {
     const isSelected = settings[name] === value;
@@ -57,16 +52,25 @@ export function DevMenu({services, onChange, onReset}: DevMenuProps): ReactNode 
           position: 'absolute',
           top: Math.max(0, insets.top - 10),
           alignSelf: 'center',
-          paddingHorizontal: 8,
-          borderRadius: 8,
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 4,
+          paddingHorizontal: 10,
+          paddingVertical: 2,
+          borderRadius: 14,
+          borderWidth: 1,
+          borderColor: PALETTE.warning,
           backgroundColor: applyAlpha('background', 0.7),
         }}>
-        <CaptionText color="warning" isCompact>
+        <CaptionText color="warning" weight="bold" isCompact>
           {settings.scenario === 'liveProviders' ? 'Live data' : 'Sample data'}
         </CaptionText>
+        <Icon name="chevron-down" size={12} color="warning" />
       </Pressable>
       {isMenuOpen && (
         <Sheet title="Developer menu" onClose={closeMenu}>
+          <RunCheckButton services={services} />
+          <ActionButton variant="destructive" label="Reset to a fresh install" onPress={onReset} />
           {(Object.keys(DEV_OPTIONS) as DevOptionName[]).map(name => (
             <Column key={name} role="radiogroup" aria-label={formatIdentifier(name)}>
               <CaptionText weight="bold">{formatIdentifier(name)}</CaptionText>
@@ -75,8 +79,6 @@ export function DevMenu({services, onChange, onReset}: DevMenuProps): ReactNode 
               </Row>
             </Column>
           ))}
-          <ActionButton variant="secondary" label="Run a background check" onPress={handleRunCheck} />
-          <ActionButton variant="destructive" label="Reset to a fresh install" onPress={onReset} />
         </Sheet>
       )}
     </>

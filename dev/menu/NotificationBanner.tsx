@@ -8,6 +8,8 @@ import type {FakePushGateway, RecordedNotification} from 'dev/FakePushGateway';
 import {SECOND_MS} from 'utils/duration';
 
 const BANNER_DURATION_MS = 4 * SECOND_MS;
+/** Toasts occupy the top of the screen, so the banner sits above the tab bar or a pinned button. */
+const BOTTOM_OFFSET = 76;
 
 interface NotificationBannerProps {
   push: FakePushGateway;
@@ -39,7 +41,7 @@ export function NotificationBanner({push}: NotificationBannerProps): ReactNode {
     <Card
       background="surface.raised"
       paddingVertical={0}
-      style={{position: 'absolute', top: insets.top + 64, left: 8, right: 8}}>
+      style={{position: 'absolute', bottom: insets.bottom + BOTTOM_OFFSET, left: 8, right: 8}}>
       <ListRow icon="notifications" title={title} titleWeight="bold" subtitle={body} onPress={handlePress} />
     </Card>
   );
