@@ -11,22 +11,21 @@ import type {StayNight} from 'domain/planning/stay';
 import type {Visibility} from 'domain/visibility';
 import {formatIsoDate, type IsoDate} from 'utils/timeZone';
 
-export const ODDS_CAVEAT = 'This counts activity only: the peak may fall in daylight, and cloud is not included.';
+export const ODDS_CAVEAT = 'Cloud is not included. You also need a clear sky, so your real chance is lower.';
 
 export const ODDS_EXPLANATION: Explanation = {
   title: 'How the odds are counted',
   paragraphs: [
     `Your dates are looked up in every year since ${ARCHIVE_START_YEAR}. A year counts when at least one of those days reached the Kp that this place needs.`,
     'The stay is counted as a whole, because active nights come in runs. Nights without darkness are skipped, and so are years with a gap in the record.',
-    ODDS_CAVEAT,
+    'This counts activity only: the peak may fall in daylight, and cloud is not included.',
     'Activity also follows the Sun’s 11-year cycle, so any one year can be well above or below this average.',
   ],
 };
 
-/** "Tromsø, Norway" */
-export function formatDestination({name, region}: NamedLocation): string {
-  const country = region.split(', ').at(-1);
-  return country ? `${name}, ${country}` : name;
+/** Empty for a location without a region. */
+export function formatCountry({region}: NamedLocation): string {
+  return region.split(', ').at(-1) ?? '';
 }
 
 export function formatDarkHours({darkHours}: StayNight): string {
@@ -85,13 +84,12 @@ export function composeOddsTitle({visible, yearCount}: StayOdds): string {
   if (visible === null) {
     return 'Too far from the aurora';
   }
-  return yearCount === 0
-    ? 'No record of these dates'
-    : `Active enough in ${visible.reachedYearCount} of ${formatCount(yearCount, 'year')}`;
+  const share = `${visible.reachedYearCount} of ${formatCount(yearCount, 'year')}`.replaceAll(' ', '\u00a0');
+  return yearCount === 0 ? 'No record of these dates' : `Active enough in ${share}`;
 }
 
 export function describeOddsBasis({darkNightCount}: StayOdds, nightCount: number): string {
   const skippedCount = nightCount - darkNightCount;
   const skipped = skippedCount > 0 ? `, leaving out ${formatCount(skippedCount, 'night')} without darkness` : '';
-  return `The share of years since ${ARCHIVE_START_YEAR} in which these dates reached each Kp at least once${skipped}.`;
+  return `The share of years since ${ARCHIVE_START_YEAR} in which these dates reached each Kp at least once${skipped}. The peak may fall in daylight.`;
 }

@@ -3,8 +3,7 @@ import {z} from 'zod';
 import {type AlertSettings, MIN_CUSTOM_KP} from 'domain/alerts/settings';
 import {MAX_KP} from 'domain/kp';
 import {defineRecordStore, type StoreDefinition} from 'storage/definition';
-
-const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+import {timeOfDaySchema} from 'storage/timeSchema';
 
 export const alertSettingsSchema = z.object({
   visibleNow: z.boolean().default(true),

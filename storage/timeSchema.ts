@@ -5,3 +5,6 @@ export const timeSchema = z
   .number()
   .min(0)
   .max(Date.UTC(9999, 0, 1));
+
+/** `HH:mm` */
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);

@@ -4,6 +4,7 @@ import {CAMERA_SETTINGS_STORE} from 'storage/cameraSettings';
 import {CHECK_STATE_STORE} from 'storage/checkState';
 import {ENTITLEMENT_STORE} from 'storage/entitlement';
 import {LOCATIONS_STORE} from 'storage/locations';
+import {PLANNING_STORE} from 'storage/planning';
 import {PREFERENCES_STORE} from 'storage/preferences';
 import {SHOTS_STORE} from 'storage/shots';
 import format1Values from 'tests/fixtures/storageFormat1.json';
@@ -16,6 +17,7 @@ export const STORE_DEFINITIONS = [
   CHECK_STATE_STORE,
   ENTITLEMENT_STORE,
   LOCATIONS_STORE,
+  PLANNING_STORE,
   PREFERENCES_STORE,
   SHOTS_STORE,
 ];

@@ -36,7 +36,8 @@ export function DateTimeField({location, value, onChange, onLockedPress}: DateTi
       <FieldButton
         icon="calendar-outline"
         label="Date and time"
-        value={`${formatDate(time, 'd MMM')}, ${formatTime(time)}`}
+        value={formatDate(time, 'd MMM')}
+        detail={formatTime(time)}
         onPress={onLockedPress ?? openPicker}
       />
       {isPickerOpen && (

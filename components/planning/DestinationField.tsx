@@ -11,7 +11,7 @@ import {LocationPicker} from 'components/location/LocationPicker';
 import {FieldButton} from 'components/planning/FieldButton';
 import {HeadingText} from 'components/text';
 import {describeArea} from 'content/location';
-import {formatDestination} from 'content/planning';
+import {formatCountry} from 'content/planning';
 import type {NamedLocation, SavedLocation} from 'domain/location';
 import {useLocations} from 'hooks/location/useLocations';
 import {useDisclosure} from 'hooks/useDisclosure';
@@ -67,7 +67,8 @@ export function DestinationField({value, onChange, onLockedPress}: DestinationFi
       <FieldButton
         icon="search"
         label="Destination"
-        value={formatDestination(value)}
+        value={value.name}
+        detail={formatCountry(value)}
         onPress={onLockedPress ?? openPicker}
       />
       {isPickerOpen && (

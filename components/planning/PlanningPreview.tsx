@@ -1,16 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActionButton} from 'components/content/ActionButton';
 import {Notice} from 'components/content/Notice';
 import {ScrollContent} from 'components/content/ScrollContent';
 import {Column, Separator} from 'components/core';
-import {type Trip, TripPlanner} from 'components/planning/TripPlanner';
+import {TripPlanner} from 'components/planning/TripPlanner';
 import type {NamedLocation} from 'domain/location';
 import {createSchedule} from 'domain/planning/schedule';
+import type {Trip} from 'domain/planning/trip';
 import {useNow} from 'hooks/useNow';
-import type {RootNavigation} from 'routes';
 import {GAP, SCREEN_MARGIN} from 'theme/layout';
 
 const EXAMPLE_LOCATION: NamedLocation = {
@@ -23,6 +22,10 @@ const EXAMPLE_LOCATION: NamedLocation = {
 };
 const EXAMPLE_MONTH_AND_DAY = '03-06';
 
+interface PlanningPreviewProps {
+  onUnlock: (trip: Trip) => void;
+}
+
 /** A stay in the coming March, so that the example has dark nights in any season. */
 function createExampleTrip(currentTime: number): Trip {
   const currentYear = new Date(currentTime).getUTCFullYear();
@@ -30,14 +33,13 @@ function createExampleTrip(currentTime: number): Trip {
   return {location: EXAMPLE_LOCATION, schedule: {...createSchedule(`${year}-${EXAMPLE_MONTH_AND_DAY}`), nightIndex: 2}};
 }
 
-/** The real planner with an example trip. The controls of its destination and date open Paywall. */
-export function PlanningPreview(): ReactNode {
-  const navigation = useNavigation<RootNavigation>();
+/** The real planner with an example trip. The controls of its destination and date call `onUnlock`. */
+export function PlanningPreview({onUnlock}: PlanningPreviewProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const exampleTrip = createExampleTrip(useNow());
+  const [trip, setTrip] = useState(createExampleTrip(useNow()));
 
   function handleUnlock(): void {
-    navigation.navigate('paywall');
+    onUnlock(trip);
   }
 
   return (
@@ -48,7 +50,7 @@ export function PlanningPreview(): ReactNode {
           iconColor="pro"
           message="Try this example trip. With Pro, you choose any place and date."
         />
-        <TripPlanner initialTrip={exampleTrip} onLockedPress={handleUnlock} />
+        <TripPlanner initialTrip={trip} onChange={setTrip} onLockedPress={handleUnlock} />
       </ScrollContent>
       <Separator />
       <Column

@@ -3,8 +3,12 @@ import {Dimensions} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
+import {QUIET_ACTIVITY} from 'dev/activity';
 import {SAMPLE_LOCATIONS} from 'dev/scenarios';
+import {createSchedule} from 'domain/planning/schedule';
 import {LOCATIONS_STORE} from 'storage/locations';
+import {PLANNING_STORE} from 'storage/planning';
+import {restartServices} from 'tests/createTestServices';
 import {fireAccessibilityAction} from 'tests/fireAccessibilityAction';
 import {createKpArchive} from 'tests/history/createKpArchive';
 import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
@@ -13,9 +17,12 @@ import {updateStore} from 'tests/updateStore';
 
 const ARCHIVE = createKpArchive('1935-12-31', {'1932-10-06': 9, '1933-10-10': 3, '1934-10-08': 4, '1935-10-05': 9});
 
+/** Planning uses neither the live activity nor NOAA's grid, which are slow to draw on Now and in the widgets. */
+const QUIET_SKY = {...QUIET_ACTIVITY, failingUrlParts: ['ovation']};
+
 /** The clock is at 22:41 on 5 October 2026 in Duluth, unless `scenarioChanges` replace it. */
 async function createProServices(scenarioChanges = {}) {
-  const services = await createAppServices({subscription: 'pro'}, scenarioChanges);
+  const services = await createAppServices({subscription: 'pro'}, {...QUIET_SKY, ...scenarioChanges});
   services.loadKpArchive = () => ARCHIVE;
   return services;
 }
@@ -107,12 +114,18 @@ describe('the destination', () => {
 });
 
 describe('the odds', () => {
-  it('show the share of years for Visible and Overhead, with their limits', async () => {
+  it('show the share of years that were strong enough', async () => {
     await renderApp(await createProServices(), 'planning');
 
-    expect(screen.getByLabelText('Visible from Kp 3.0, 75% of years')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Overhead from Kp .*, 25% of years$/)).toBeOnTheScreen();
-    expect(screen.getByText(/the peak may fall in daylight, and cloud is not included/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Strong enough to see, from Kp 3.0, 75% of years')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Strong enough for overhead, from Kp .*, 25% of years$/)).toBeOnTheScreen();
+  });
+
+  it('say that they count activity only', async () => {
+    await renderApp(await createProServices(), 'planning');
+
+    expect(screen.getByText(/^Cloud is not included/)).toBeOnTheScreen();
+    expect(screen.getByText(/The peak may fall in daylight/)).toBeOnTheScreen();
   });
 
   it('follow the length of the stay', async () => {
@@ -129,7 +142,7 @@ describe('the odds', () => {
 
     await searchDestination('paris', /France/);
 
-    expect(screen.getByLabelText('Overhead not at any Kp here')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Strong enough for overhead, not at any Kp here')).toBeOnTheScreen();
   });
 
   it('offer the first dark night under the midnight sun', async () => {
@@ -141,9 +154,58 @@ describe('the odds', () => {
   });
 });
 
+describe('the last trip', () => {
+  async function purchaseFromPreview(services) {
+    await renderApp(services, 'planning');
+    await pressButton('Unlock with Pro');
+    await pressButton('Continue');
+  }
+
+  it('is restored after a restart', async () => {
+    const services = await createProServices();
+    const {unmount} = await renderApp(services, 'planning');
+    await searchDestination('tromso', /Norway/);
+    await pressButton('Add a night');
+    await unmount();
+
+    await renderApp(restartServices(services), 'planning');
+
+    expect(screen.getByRole('button', {name: 'Destination: Tromsø, Norway'})).toBeOnTheScreen();
+    expect(screen.getByText('6 nights from 5 October')).toBeOnTheScreen();
+  });
+
+  it('stays editable when it cannot be saved', async () => {
+    const services = await createProServices();
+    await renderApp(services, 'planning');
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    await pressButton('Add a night');
+
+    expect(screen.getByText('6 nights from 5 October')).toBeOnTheScreen();
+  });
+
+  it('is the example trip after a purchase from the preview', async () => {
+    await purchaseFromPreview(await createAppServices({}, QUIET_SKY));
+
+    expect(screen.queryByRole('button', {name: 'Unlock with Pro'})).toBeNull();
+    expect(screen.getByRole('button', {name: 'Destination: Tromsø, Norway'})).toBeOnTheScreen();
+    expect(screen.getByText('5 nights from 6 Mar 2027')).toBeOnTheScreen();
+  });
+
+  it('of an earlier subscription is not replaced by the example trip', async () => {
+    const services = await createAppServices({}, QUIET_SKY);
+    const lastTrip = {location: SAMPLE_LOCATIONS.hobart, schedule: createSchedule('2027-06-01')};
+    await updateStore(services, PLANNING_STORE, {lastTrip});
+
+    await purchaseFromPreview(services);
+
+    expect(screen.getByRole('button', {name: 'Destination: Hobart, Australia'})).toBeOnTheScreen();
+  });
+});
+
 describe('the free preview', () => {
   beforeEach(async () => {
-    await renderApp(await createAppServices(), 'planning');
+    await renderApp(await createAppServices({}, QUIET_SKY), 'planning');
   });
 
   it('simulates the example trip', async () => {

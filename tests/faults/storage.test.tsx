@@ -6,10 +6,10 @@ import {silenceConsole} from 'tests/silenceConsole';
 import {STORE_DEFINITIONS, writeFormat1Values} from 'tests/storedState';
 
 /** What the user created, and no launch changes. */
-const USER_KEYS = ['alertSettings', 'cameraSettings', 'locations', 'preferences', 'shots'];
+const USER_KEYS = ['alertSettings', 'cameraSettings', 'locations', 'planning', 'preferences', 'shots'];
 
 /** The screen that reads a value which the launch does not. */
-const PATHS_BY_KEY = {cameraSettings: 'camera', shots: 'shots'};
+const PATHS_BY_KEY = {cameraSettings: 'camera', planning: 'planning', shots: 'shots'};
 
 function createStoredServices() {
   const services = createFreshInstallServices({scenario: 'quiet'});
