@@ -133,6 +133,15 @@ describe('Kp forecast', () => {
     );
   });
 
+  it('counts an interval that is dark for only a part of its time', async () => {
+    // In Duluth in November, darkness starts near the end of the interval from 15:00 to 18:00.
+    const input = await createInput({}, {startTime: Date.parse('2026-11-20T10:00-06:00')});
+
+    const frame = buildFrame(replaceKpForecast(input, {'2026-11-20T15:00-06:00': 5}), 'KpForecast');
+
+    expect(listTexts(frame)).toEqual(expect.arrayContaining(['5.0', 'Night peak']));
+  });
+
   it('limits the peak of the small size to 24 hours', () => {
     const input = replaceKpForecast(stormInput, {'2026-10-06T01:00-05:00': 4, '2026-10-07T01:00-05:00': 7});
 

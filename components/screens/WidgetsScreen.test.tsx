@@ -16,6 +16,13 @@ it('previews the four widgets with real data for a free user', async () => {
   expect(screen.getAllByRole('img', {name: /Updated 22:\d\d\.$/})).toHaveLength(4);
 });
 
+it('exposes the weather credit to screen readers once', async () => {
+  await renderApp(await createQuietServices('free'), 'widgets');
+
+  expect(screen.getByRole('link', {name: /^Weather data by/})).toBeOnTheScreen();
+  expect(screen.queryByText('Weather data by')).toBeNull();
+});
+
 it('leads a free user to Paywall', async () => {
   await renderApp(await createQuietServices('free'), 'widgets');
 

@@ -1,11 +1,11 @@
 import {type ReactNode, useState} from 'react';
 
+import {CloudCredit} from 'components/content/CloudCredit';
 import {FeedNotice} from 'components/content/FeedNotice';
 import {FeedStateView} from 'components/content/FeedStateView';
-import {OpenMeteoLink} from 'components/content/OpenMeteoLink';
 import {Screen} from 'components/content/Screen';
 import {ScrollContent} from 'components/content/ScrollContent';
-import {Row} from 'components/core';
+import {Column} from 'components/core';
 import {SegmentedControl, type SegmentOption} from 'components/form/SegmentedControl';
 import {CaptionText} from 'components/text';
 import {WidgetGallery} from 'components/widgets/WidgetGallery';
@@ -36,14 +36,13 @@ export function WidgetsScreen(): ReactNode {
         <SegmentedControl label="Widget size" options={SIZE_OPTIONS} value={size} onChange={setSize} />
         <FeedStateView status={status} skeleton={gallery}>
           {gallery}
-          <Row wrap gap={4} paddingHorizontal={4} style={{marginBottom: 4}}>
-            <CaptionText>Weather data by</CaptionText>
-            <OpenMeteoLink />
-          </Row>
+          <Column paddingHorizontal={4} style={{marginBottom: 4}}>
+            <CloudCredit />
+          </Column>
         </FeedStateView>
         <WidgetSteps />
         <CaptionText>
-          Widgets update each time the app checks the sky, and turn grey when their data is over{' '}
+          Widgets update each time the app checks the sky, and turn gray when their data is over{' '}
           {STALE_AFTER_MS / MINUTE_MS} minutes old. They never show your place name or coordinates.
         </CaptionText>
       </ScrollContent>

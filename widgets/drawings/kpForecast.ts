@@ -3,7 +3,7 @@ import {greatest, groups} from 'd3-array';
 import {formatKp, type Formatter} from 'content/format';
 import {describeStormLevel} from 'content/stormLevels';
 import {computeForecastTimeline} from 'domain/forecastTimeline';
-import {containsTime, getMidpoint} from 'domain/series';
+import {intersectIntervals} from 'domain/series';
 import {getKpColor} from 'theme/colors';
 import {WIDGET_CATALOG} from 'widgets/catalog';
 import {type AxisLabel, drawKpChart, type KpBar} from 'widgets/drawings/kpChart';
@@ -32,12 +32,15 @@ interface Peak {
   timeText: string;
 }
 
-/** Darkness is marked per bar, because exact times of dusk and dawn would reveal the user's position. */
+/**
+ * Darkness is marked per bar, because exact times of dusk and dawn would reveal the user's position.
+ * Any overlap counts, as it does for a night's peak on Forecast.
+ */
 function listBars({conditions, timeZone}: DrawingInput): KpBar[] {
   const {kpIntervals, darkIntervals} = computeForecastTimeline(conditions, timeZone, 0);
   return kpIntervals.slice(0, kpIntervals.findLastIndex(({kp}) => kp !== null) + 1).map(interval => ({
     ...interval,
-    isDark: darkIntervals.some(darkness => containsTime(darkness, getMidpoint(interval))),
+    isDark: darkIntervals.some(darkness => intersectIntervals(darkness, interval) !== null),
   }));
 }
 
