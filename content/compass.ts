@@ -23,6 +23,8 @@ export function describeTarget({kind, bearing}: LookTarget, verdict: Verdict | n
   switch (kind) {
     case 'aurora':
       return {title: `Face ${direction}`, detail: describeAurora(verdict, direction)};
+    case 'tooFar':
+      return {title: 'Too far for aurora', detail: 'It almost never reaches this place'};
     case 'outOfRange':
       return {title: 'No aurora in range', detail: `It would first appear to the ${direction}`};
     case 'daylight':

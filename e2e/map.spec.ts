@@ -1,4 +1,8 @@
+import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {expect, test} from 'e2e/fixtures';
+import {seedStores} from 'e2e/seedStores';
+import {MIAMI} from 'tests/coordinates';
+import {createSavedLocation} from 'tests/sampleEntries';
 
 const MAP_STATES = [
   {name: 'quiet', settings: {scenario: 'quiet'}, expectedText: 'NOAA oval'},
@@ -24,6 +28,11 @@ const COMPASS_STATES = [
   {name: 'no-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'You are offline'},
   {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Hold the phone flat'},
 ];
+
+async function seedSelectedLocation(page, location) {
+  const savedLocation = createSavedLocation(location);
+  await seedStores(page, {locations: [savedLocation], preferences: {selectedLocationId: savedLocation.id}});
+}
 
 async function dragMouse(page, start, end) {
   await page.mouse.move(...start);
@@ -91,8 +100,28 @@ test('Map: pinch, pan and the other hemisphere', async ({app, page}) => {
     .toBeGreaterThan(pinBeforePan.x + 100);
   await dragScrubber(page, 0.1);
   await app.saveScreenshot('map-zoomed-replay');
-  await app.pressButton('Show the southern hemisphere');
+  await app.pressButton('Show southern hemisphere');
   await app.saveScreenshot('map-other-hemisphere');
+});
+
+test('Map: the controls and a notice leave a southern pin uncovered @layout', async ({app, page}) => {
+  await seedSelectedLocation(page, SAMPLE_LOCATIONS.hobart);
+  await app.openPath('/map', {scenario: 'offline'});
+  await expect(page.getByText('Show north')).toBeVisible();
+  await app.saveScreenshot('map-southern-offline');
+  const mapScreen = page.getByTestId('map-compass-screen');
+  const pin = await mapScreen.getByTestId('polar-map-pin').boundingBox();
+  const button = await mapScreen.getByRole('button', {name: 'Show northern hemisphere'}).boundingBox();
+  const notice = await mapScreen.getByText('Offline. Last updated').boundingBox();
+  expect(pin.y).toBeGreaterThan(button.y + button.height);
+  expect(pin.y + pin.height).toBeLessThan(notice.y);
+});
+
+test('Compass beyond the reach of the aurora', async ({app, page}) => {
+  await seedSelectedLocation(page, {...SAMPLE_LOCATIONS.duluth, ...MIAMI});
+  await app.openPath('/map?view=compass');
+  await expect(page.getByText('Too far for aurora')).toBeVisible();
+  await app.saveScreenshot('compass-too-far');
 });
 
 for (const [view, states] of Object.entries({map: MAP_STATES, compass: COMPASS_STATES})) {

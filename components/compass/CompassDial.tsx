@@ -51,7 +51,9 @@ export function CompassDial({headingStore, hasSensor, ...faceProps}: CompassDial
     <Column
       accessible
       role="img"
-      aria-label={`Compass. The arrow points ${describeBearing(target.bearing)}.`}
+      aria-label={
+        target.kind === 'tooFar' ? 'Compass' : `Compass. The arrow points ${describeBearing(target.bearing)}.`
+      }
       align="center"
       gap={3}>
       <Svg width={16} height={11}>

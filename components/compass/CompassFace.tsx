@@ -11,7 +11,6 @@ import {createIntensityScale} from 'theme/map';
 /** Every length in this file is in percent of the dial's radius. */
 const VIEW_BOX = '-100 -100 200 200';
 const ARROW_PATH = 'M0,-41L18,30L0,20L-18,30Z';
-const DAYLIGHT_OPACITY = 0.55;
 
 const SECTOR_PATHS = createSectorPaths({innerRadius: 83, outerRadius: 100, cornerRadius: 1.5, padAngle: 0.022});
 
@@ -36,26 +35,28 @@ export interface CompassFaceProps {
 export function CompassFace({size, sectorIntensity, target, isStale}: CompassFaceProps): ReactNode {
   const hasAurora = target.kind === 'aurora';
   const arrowColor = hasAurora && !isStale ? PALETTE.accent : PALETTE['text.stale'];
-  const getColor = createIntensityScale(isStale);
+  const getColor = createIntensityScale(isStale || target.kind === 'daylight');
   return (
     <Svg width={size} height={size} viewBox={VIEW_BOX}>
-      <G fillOpacity={target.kind === 'daylight' ? DAYLIGHT_OPACITY : 1}>
-        {SECTOR_PATHS.map((path, index) => (
-          <Path key={index} testID="compass-sector" d={path} fill={getColor(sectorIntensity?.[index] ?? 0)} />
-        ))}
-      </G>
+      {SECTOR_PATHS.map((path, index) => (
+        <Path key={index} testID="compass-sector" d={path} fill={getColor(sectorIntensity?.[index] ?? 0)} />
+      ))}
       <Circle r={77} fill={PALETTE.surface} />
       <Path d={MINOR_TICK_PATH} stroke={PALETTE.divider} strokeWidth={0.8} />
       <Path d={MAJOR_TICK_PATH} stroke={PALETTE['text.stale']} strokeWidth={0.9} />
-      <G transform={`rotate(${target.bearing})`}>
-        <Path
-          d={ARROW_PATH}
-          fill={hasAurora ? arrowColor : 'none'}
-          stroke={arrowColor}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-      </G>
+      {target.kind === 'tooFar' ? (
+        <Circle r={3} fill={arrowColor} />
+      ) : (
+        <G transform={`rotate(${target.bearing})`}>
+          <Path
+            d={ARROW_PATH}
+            fill={hasAurora ? arrowColor : 'none'}
+            stroke={arrowColor}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+        </G>
+      )}
     </Svg>
   );
 }

@@ -18,7 +18,7 @@ interface CompassHeadlineProps {
 
 /** Leads with the turn when there is aurora to face, and otherwise with the reason that there is none. */
 export function CompassHeadline({headingStore, target, verdict, isLoading}: CompassHeadlineProps): ReactNode {
-  const {turn, isAligned} = useTurnGuidance(headingStore, target.bearing);
+  const {turn, isAligned} = useTurnGuidance(headingStore, target.kind === 'tooFar' ? null : target.bearing);
   if (isLoading) {
     return (
       <Column accessible role="progressbar" aria-label="Loading" align="center" gap={10}>

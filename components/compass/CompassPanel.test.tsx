@@ -1,11 +1,15 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
 import * as direction from 'content/direction';
+import {SAMPLE_LOCATIONS} from 'dev/scenarios';
+import {MIAMI} from 'tests/coordinates';
 import {changeAppState, createAppServices, flushPendingWork, renderApp, selectOption} from 'tests/renderApp';
+import * as mapTheme from 'theme/map';
+import {SECOND_MS} from 'utils/duration';
 
-async function renderCompass(settings = {}) {
-  const services = await createAppServices(settings);
+async function renderCompass(settings = {}, scenarioChanges = {}) {
+  const services = await createAppServices(settings, scenarioChanges);
   await renderApp(services, 'map?view=compass');
   return services;
 }
@@ -13,6 +17,8 @@ async function renderCompass(settings = {}) {
 async function emitHeading(services, degrees, reference = 'true') {
   await act(() => services.heading.listeners.emitValue({degrees, reference, isAccurate: true}));
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('guides the turn towards the aurora', async () => {
   const services = await renderCompass();
@@ -46,14 +52,13 @@ it('adds the declination of the selected location to a magnetic heading', async 
 
 it('turns the dial across north by the shorter way', async () => {
   const services = await renderCompass();
+  jest.useFakeTimers();
 
   await emitHeading(services, 10);
   await emitHeading(services, 350);
+  await act(() => jest.advanceTimersByTime(SECOND_MS));
 
-  await waitFor(
-    () => expect(getAnimatedStyle(screen.getByTestId('compass-face')).transform).toEqual([{rotate: '10deg'}]),
-    {timeout: 10_000},
-  );
+  expect(getAnimatedStyle(screen.getByTestId('compass-face')).transform).toEqual([{rotate: '10deg'}]);
 });
 
 it('plays one haptic tick per alignment', async () => {
@@ -86,10 +91,28 @@ it('says where aurora would first appear when none is in range', async () => {
   expect(screen.getByText('It would first appear to the north')).toBeOnTheScreen();
 });
 
+it('gives no direction, height or haptic tick where no Kp makes the aurora visible', async () => {
+  const services = await renderCompass({}, {location: {...SAMPLE_LOCATIONS.duluth, ...MIAMI}});
+
+  await emitHeading(services, 0);
+
+  expect(screen.getByRole('heading', {name: 'Too far for aurora'})).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Turn|Straight ahead|Look here|How high)/)).toBeNull();
+  expect(services.haptics.tickCount).toBe(0);
+});
+
+it('draws the ring in gray in daylight', async () => {
+  const createIntensityScale = jest.spyOn(mapTheme, 'createIntensityScale');
+
+  await renderCompass({scenario: 'polarSummer'});
+
+  expect(createIntensityScale).toHaveBeenLastCalledWith(true);
+});
+
 it('prompts for calibration when accuracy is low', async () => {
   await renderCompass({headingSensor: 'lowAccuracy'});
 
-  expect(screen.getByText(/figure of eight/)).toBeOnTheScreen();
+  expect(screen.getByText(/figure eight/)).toBeOnTheScreen();
 });
 
 it('shows cardinal labels and no turn without a sensor', async () => {

@@ -63,7 +63,9 @@ export function CompassPanel({status, topInset}: CompassPanelProps): ReactNode {
           />
         </Column>
         <SensorHint status={sensorStatus} />
-        <DirectionCards target={target} locationName={location.name} isLoading={isLoading} isStale={isStale} />
+        {target.kind !== 'tooFar' && (
+          <DirectionCards target={target} locationName={location.name} isLoading={isLoading} isStale={isStale} />
+        )}
       </ScrollContent>
     </Column>
   );

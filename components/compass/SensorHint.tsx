@@ -14,7 +14,7 @@ export function SensorHint({status}: SensorHintProps): ReactNode {
       return (
         <Notice
           icon="infinite"
-          message="The compass needs calibrating. Move the phone in a figure of eight, away from metal."
+          message="The compass needs calibrating. Move the phone in a figure eight, away from metal."
         />
       );
     case 'unavailable':

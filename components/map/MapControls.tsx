@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 
 import {Row} from 'components/core';
 import {MapButton} from 'components/map/MapButton';
-import {capitalizeText} from 'content/format';
 import {OPPOSITE_HEMISPHERES} from 'domain/map/projection';
 import type {MapDisplay} from 'hooks/map/useMapDisplay';
 
@@ -12,13 +11,14 @@ interface MapControlsProps {
 
 export function MapControls({display}: MapControlsProps): ReactNode {
   const {isPolar, hemisphere, toggleMapType, toggleHemisphere, recenterMap} = display;
+  const otherHemisphere = OPPOSITE_HEMISPHERES[hemisphere];
   return (
     <Row justify="flex-end" gap={8} wrap style={{flexShrink: 1, marginLeft: 'auto'}}>
       {isPolar && (
         <MapButton
           icon="swap-vertical"
-          label={`Show the ${OPPOSITE_HEMISPHERES[hemisphere]}ern hemisphere`}
-          text={capitalizeText(hemisphere)}
+          label={`Show ${otherHemisphere}ern hemisphere`}
+          text={`Show ${otherHemisphere}`}
           onPress={toggleHemisphere}
         />
       )}

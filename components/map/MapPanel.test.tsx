@@ -47,7 +47,7 @@ describe('the live frame', () => {
     expect(getPlayerText('NOAA oval, 6 min ago')).toBeOnTheScreen();
   });
 
-  it('is labelled as modeled when the grid is unavailable', async () => {
+  it('is labeled as modeled when the grid is unavailable', async () => {
     await renderMap({}, {failingUrlParts: ['ovation']});
 
     expect(getPlayerText('Modeled from live Kp 5.3')).toBeOnTheScreen();
@@ -196,9 +196,17 @@ describe('map controls', () => {
     expect(screen.queryByRole('button', {name: /Show the (standard|polar) map/})).toBeNull();
   });
 
+  it('names the hemisphere that the button opens', async () => {
+    await renderMap();
+
+    await fireEvent.press(screen.getByText('Show south'));
+
+    expect(screen.getByText('Show north')).toBeOnTheScreen();
+  });
+
   it('returns from the other hemisphere on recentering', async () => {
     await renderMap();
-    await pressButton('Show the southern hemisphere');
+    await pressButton('Show southern hemisphere');
     expect(screen.queryByTestId('polar-map-pin')).toBeNull();
 
     await pressButton('Recenter the map');

@@ -37,6 +37,8 @@ export function MapPanel({status, topInset}: MapPanelProps): ReactNode {
   // A southern pin lies above its oval, where the controls would cover it.
   const mapTop = topInset + (display.hemisphere === 'south' ? MIN_TOUCH_SIZE : 0);
   const insets = useMemo(() => ({top: mapTop, bottom: cardHeight + GAP}), [mapTop, cardHeight]);
+  // On the polar map, the notice lies opposite the pin. The native map has its provider's logo at the bottom.
+  const isNoticeOnTop = !display.isPolar || display.pinHemisphere === 'north';
   const isStale = status.isOffline || frame.source?.isStale === true;
 
   function handleCardLayout(event: LayoutChangeEvent): void {
@@ -57,13 +59,14 @@ export function MapPanel({status, topInset}: MapPanelProps): ReactNode {
         style={[styles.overlay, {paddingTop: topInset, paddingBottom: GAP}]}>
         {status.state === 'ready' ? (
           <>
-            <FeedNotice status={status} />
+            {isNoticeOnTop && <FeedNotice status={status} />}
             <Row flex={1} align="flex-start" style={styles.overlay}>
               {(!frame.isLive || player.isPlaying) && (
                 <MapButton icon="arrow-undo" label="Back to now" text="Now" onPress={handleReturnToLive} />
               )}
               <MapControls display={display} />
             </Row>
+            {!isNoticeOnTop && <FeedNotice status={status} />}
             <PlayerCard player={player} frame={frame} isStale={isStale} onLayout={handleCardLayout} />
           </>
         ) : (

@@ -6,6 +6,12 @@ import type {OvalBands} from 'domain/map/bands';
 import {createBandPath, createDaySidePaths, POLAR_MAP_RADIUS} from 'domain/map/polarPaths';
 import {getBandStyles, MAP_COLORS} from 'theme/map';
 
+/** Both factors apply to the opacity of a band. */
+const FILL_OPACITY_FACTOR = 0.72;
+const GLOW_OPACITY_FACTOR = 0.2;
+/** A translucent stroke softens each edge, without the offscreen bitmap that a blur filter needs for every frame. */
+const GLOW_WIDTH_DEGREES = 2.4;
+
 interface OvalLayerProps extends PolarLayerLayout {
   oval: OvalBands;
   time: number;
@@ -29,8 +35,12 @@ export function OvalLayer({oval, time, isStale, ...layout}: OvalLayerProps): Rea
           testID="polar-map-band"
           d={path}
           fill={bandStyles[index].color}
-          fillOpacity={bandStyles[index].opacity}
+          fillOpacity={FILL_OPACITY_FACTOR * bandStyles[index].opacity}
           fillRule="evenodd"
+          stroke={bandStyles[index].color}
+          strokeOpacity={GLOW_OPACITY_FACTOR * bandStyles[index].opacity}
+          strokeWidth={GLOW_WIDTH_DEGREES}
+          strokeLinejoin="round"
         />
       ))}
     </PolarLayer>

@@ -11,7 +11,8 @@ interface Direction {
 
 /** Where the compass points. Every `kind` but `aurora` is a reason for having nothing to see. */
 export interface LookTarget extends Direction {
-  kind: 'aurora' | 'outOfRange' | 'daylight' | 'unknown';
+  /** `tooFar` means that no Kp makes the aurora visible, so the direction is not shown. */
+  kind: 'aurora' | 'tooFar' | 'outOfRange' | 'daylight' | 'unknown';
 }
 
 /** Returns the direction of the modeled oval at the lowest Kp that makes it visible. */
@@ -22,19 +23,22 @@ function findThresholdDirection({sectorCells, visibleKp, correctedLon, poleBeari
   return {bearing: sectorIndex * SECTOR_WIDTH, elevation};
 }
 
-function selectKind({isDark, verdict}: Visibility): LookTarget['kind'] {
+function selectKind({visibleKp}: Observer, {isDark, verdict}: Visibility): LookTarget['kind'] {
+  if (isVerdictAtLeast(verdict, 'Possible')) {
+    return 'aurora';
+  }
+  if (visibleKp === null) {
+    return 'tooFar';
+  }
   if (!isDark) {
     return 'daylight';
   }
-  if (verdict === null) {
-    return 'unknown';
-  }
-  return isVerdictAtLeast(verdict, 'Possible') ? 'aurora' : 'outOfRange';
+  return verdict === null ? 'unknown' : 'outOfRange';
 }
 
 export function findLookTarget(observer: Observer, visibility: Visibility): LookTarget {
   const {view} = visibility;
-  const kind = selectKind(visibility);
+  const kind = selectKind(observer, visibility);
   const isOvalInRange = view !== null && (kind === 'aurora' || view.viewProbability >= POSSIBLE_VIEW_PROBABILITY);
   const {bearing, elevation} = isOvalInRange ? view : findThresholdDirection(observer);
   return {kind, bearing, elevation};

@@ -8,6 +8,7 @@ export interface MapDisplay {
   isPolar: boolean;
   /** The hemisphere of the polar map. */
   hemisphere: Hemisphere;
+  pinHemisphere: Hemisphere;
   recenterCount: number;
   /** Null when the polar map is the only map. */
   toggleMapType: (() => void) | null;
@@ -26,6 +27,7 @@ export function useMapDisplay(): MapDisplay {
     () => ({
       isPolar,
       hemisphere: isOppositeShown ? OPPOSITE_HEMISPHERES[pinHemisphere] : pinHemisphere,
+      pinHemisphere,
       recenterCount,
       toggleMapType: hasNativeMap ? () => setIsPolar(!isPolar) : null,
       toggleHemisphere: () => setIsOppositeShown(!isOppositeShown),
