@@ -26,7 +26,7 @@ export const DEV_OPTIONS = {
   notificationPermission: PERMISSION_VALUES,
   cameraPermission: PERMISSION_VALUES,
   galleryPermission: PERMISSION_VALUES,
-  cameraDevice: ['oneSecondShutter', 'longShutterWithRaw', 'noManualControl', 'none'],
+  cameraDevice: ['oneSecondShutter', 'longShutterWithRaw', 'noManualControl', 'inUse', 'none'],
   disk: ['available', 'full'],
   headingSensor: ['steady', 'turning', 'lowAccuracy', 'none'],
   locale: ['metric', 'imperial'],

@@ -1,9 +1,12 @@
 import {expect, test} from 'e2e/fixtures';
+import {seedStores} from 'e2e/seedStores';
+import format1Values from 'tests/fixtures/storageFormat1.json';
 
 const SAVED_MESSAGE = 'Saved to Shots and your gallery.';
 const STATES = [
   {name: 'denied', settings: {cameraPermission: 'denied'}, expectedText: 'Camera access is off'},
   {name: 'missing', settings: {cameraDevice: 'none'}, expectedText: 'No camera found'},
+  {name: 'stopped', settings: {cameraDevice: 'inUse'}, expectedText: 'The camera stopped'},
   {name: 'automatic', settings: {cameraDevice: 'noManualControl'}, expectedText: 'No manual shutter'},
 ];
 
@@ -114,6 +117,13 @@ test('Shots: empty and not found', async ({app, page}) => {
   await app.pressButton('See all shots');
   await expect(page.getByText('No shots yet')).toBeVisible();
   await app.saveScreenshot('shots-empty');
+});
+
+test('Shot whose file is missing', async ({app, page}) => {
+  await seedStores(page, {shots: [{...format1Values.shots.value[0], title: 'Over the fjord'}]});
+  await app.openPath('/shot/shot-1');
+  await expect(page.getByText('This photo could not be opened')).toBeVisible();
+  await app.saveScreenshot('shot-unreadable');
 });
 
 test('Shots after a reload: grid, viewer, editing and deletion @layout', async ({app, page}) => {

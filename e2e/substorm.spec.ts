@@ -2,11 +2,11 @@ import {expect, test} from 'e2e/fixtures';
 
 const STATES = [
   {name: 'onset', settings: {clockOffsetMinutes: 15}, expectedText: 'It has just started'},
-  {name: 'expansion', settings: {clockOffsetMinutes: 30, locale: 'imperial'}, expectedText: 'Substorm under way'},
+  {name: 'expansion', settings: {clockOffsetMinutes: 30, locale: 'imperial'}, expectedText: 'Substorm underway'},
   {name: 'recovery', settings: {clockOffsetMinutes: 75}, expectedText: 'It is fading'},
   {name: 'dayside', settings: {scenario: 'daylight'}, expectedText: 'an onset cannot be seen until 23:00'},
   {name: 'quiet', settings: {scenario: 'quiet', clockOffsetMinutes: 180}, expectedText: 'No substorm building'},
-  {name: 'stale', settings: {scenario: 'frozenFeeds'}, expectedText: 'There is no current Bz reading'},
+  {name: 'stale', settings: {scenario: 'frozenFeeds'}, expectedText: 'There is no current reading of the solar wind'},
   {name: 'offline', settings: {scenario: 'offline'}, expectedText: 'Offline. Last updated'},
   {name: 'offline-without-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'You are offline'},
   {name: 'all-feeds-failing', settings: {scenario: 'allFeedsFailing'}, expectedText: 'No data right now'},

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Card} from 'components/content/Card';
 import {ExplanationButton} from 'components/content/ExplanationButton';
-import {MeasuredWidth, Row} from 'components/core';
+import {Column, MeasuredWidth, Row} from 'components/core';
 import {WindTransitChart} from 'components/forecast/WindTransitChart';
 import {CaptionText, HeadingText, SecondaryText} from 'components/text';
 import {describeArrival, describeWindInTransit, WIND_TRANSIT_EXPLANATION} from 'content/forecast/windTransit';
@@ -11,6 +11,7 @@ import {getFreshValue, type Reading} from 'domain/freshness';
 import {computeWindTransit} from 'domain/windTransit';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
+import {useHasLargeText} from 'hooks/useHasLargeText';
 import {GAP} from 'theme/layout';
 
 interface WindValueProps {
@@ -38,6 +39,7 @@ export function SolarWindCard({isOffline}: SolarWindCardProps): ReactNode {
   const formatter = useFormatter(location.timeZone);
   const {windSpeed, bz, density, series, time} = conditions;
   const transit = computeWindTransit(windSpeed, series.bz, time);
+  const ValueList = useHasLargeText() ? Column : Row;
   const age = windSpeed ? formatAge(windSpeed.updatedAt, time) : '';
 
   function isStale(reading: Reading | null): boolean {
@@ -54,7 +56,7 @@ export function SolarWindCard({isOffline}: SolarWindCardProps): ReactNode {
       <MeasuredWidth>
         {width => <WindTransitChart width={width} transit={transit} formatter={formatter} isStale={isStale(bz)} />}
       </MeasuredWidth>
-      <Row justify="space-between" wrap style={{columnGap: GAP}}>
+      <ValueList justify="space-between" wrap style={{columnGap: GAP}}>
         <WindValue
           name="Speed"
           valueText={formatter.formatSpeed(windSpeed?.value)}
@@ -68,7 +70,7 @@ export function SolarWindCard({isOffline}: SolarWindCardProps): ReactNode {
           unit="per cm³"
           isStale={isStale(density)}
         />
-      </Row>
+      </ValueList>
     </Card>
   );
 }

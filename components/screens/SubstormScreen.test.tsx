@@ -16,7 +16,7 @@ async function renderSubstorm(settings = {}, scenarioChanges = {}) {
 it.each([
   ['0', 'Phase 2 of 5: Growth', /^Onset in about 14\smin$/],
   ['15', 'Phase 3 of 5: Onset', 'It has just started'],
-  ['30', 'Phase 4 of 5: Expansion', /^Substorm under\sway$/],
+  ['30', 'Phase 4 of 5: Expansion', /^Substorm underway$/],
   ['75', 'Phase 5 of 5: Recovery', 'It is fading'],
 ])('at minute %s of the storm shows "%s"', async (clockOffsetMinutes, trackLabel, headline) => {
   const services = await createAppServices({clockOffsetMinutes});
@@ -40,7 +40,7 @@ it('shows Unknown when Bz is missing', async () => {
   await renderSubstorm({}, {failingUrlParts: ['solar-wind', 'rtsw']});
 
   expect(screen.getByText('Unknown')).toBeOnTheScreen();
-  expect(screen.getByText('There is no current Bz reading from the solar wind.')).toBeOnTheScreen();
+  expect(screen.getByText('There is no current reading of the solar wind’s magnetic field.')).toBeOnTheScreen();
 });
 
 it('keeps the pressure dial when both magnetometer feeds fail', async () => {

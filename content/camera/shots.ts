@@ -28,7 +28,7 @@ export function groupShots(allShots: Shot[], timeZone: string): ShotGroup[] {
   });
 }
 
-/** For example "Faint preset · Stack of 10 frames · JPEG + RAW". */
+/** For example "Faint preset · Stack of 10 frames · JPEG\u00a0+\u00a0RAW". */
 export function describeShotMethod({settings, preset, rawFileName}: Shot): string {
   if (settings === null) {
     return 'This photo was recovered without its settings.';
@@ -36,6 +36,6 @@ export function describeShotMethod({settings, preset, rawFileName}: Shot): strin
   return [
     preset === null ? 'Custom settings' : `${preset} preset`,
     settings.frameCount > 1 ? `Stack of ${settings.frameCount} frames` : 'One exposure',
-    rawFileName === null ? 'JPEG' : 'JPEG + RAW',
+    rawFileName === null ? 'JPEG' : 'JPEG\u00a0+\u00a0RAW',
   ].join(' · ');
 }

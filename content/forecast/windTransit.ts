@@ -9,8 +9,8 @@ const MAJORITY_FRACTION = 2 / 3;
 export const WIND_TRANSIT_EXPLANATION: Explanation = {
   title: 'Solar wind on its way',
   paragraphs: [
-    'Spacecraft at the L1 point, 1.5 million km (930,000 mi) towards the Sun, measure the solar wind before it reaches us. That distance divided by its speed is the length of the trip.',
-    'Each bar is wind that has been measured and is still travelling. Tall green bars have a south Bz, which feeds the aurora. Short grey bars point north. A dot has no measurement: the newest few minutes are not published yet.',
+    'Spacecraft at the L1 point, 1.5 million km (930,000 mi) toward the Sun, measure the solar wind before it reaches us. That distance divided by its speed is the length of the trip.',
+    'Each bar is wind that has been measured and is still traveling. Tall green bars have a south Bz, which feeds the aurora. Short gray bars point north. A dot has no measurement: the newest few minutes are not published yet.',
   ],
 };
 

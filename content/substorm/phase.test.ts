@@ -28,6 +28,16 @@ it('describePhase says that the onset is due when etaMin is 0', () => {
   expect(describePhase(conditions, formatter).headline).toBe('Onset is due');
 });
 
+it.each([0, 10])(
+  'describePhase defines a substorm in plain words when Quiet, after %i southward minutes',
+  southwardMinutes => {
+    const {detail} = describePhase(createSubstormConditions({phase: 'Quiet', southwardMinutes}), formatter);
+
+    expect(detail).toMatch(/^A substorm is a burst of bright, fast aurora\./);
+    expect(detail).not.toContain('Bz');
+  },
+);
+
 describe('describeCoverageGap', () => {
   it('does not claim that both satellites are on the day side when the nightside one has no data', () => {
     const conditions = createSubstormConditions(

@@ -9,10 +9,12 @@ import type {SubstormPhase, SubstormState} from 'domain/substorm';
 import {isVerdictAtLeast} from 'domain/verdict';
 import {MINUTE_MS} from 'utils/duration';
 
+const SUBSTORM_DEFINITION = 'A substorm is a burst of bright, fast aurora.';
+
 export const SUBSTORM_EXPLANATION: Explanation = {
   title: 'Substorms',
   paragraphs: [
-    'A substorm is a burst of bright, fast aurora. While Bz points south, Earth’s magnetic field stretches and stores energy (Growth). Then it snaps back (Onset), the aurora spreads for about half an hour (Expansion) and fades (Recovery).',
+    `${SUBSTORM_DEFINITION} While Bz points south, Earth’s magnetic field stretches and stores energy (Growth). Then it snaps back (Onset), the aurora spreads for about half an hour (Expansion) and fades (Recovery).`,
     'Hp is that field, measured by the two GOES weather satellites. A slow fall is the stretch, and a sudden rise on the night side is the snap. Both satellites are over the Americas, so they can miss a substorm elsewhere.',
     'Pressure is how hard the solar wind pushes on the field. A sudden jump can set a substorm off.',
   ],
@@ -33,14 +35,14 @@ interface PhaseDescription {
 }
 
 function describeQuiet({southwardMinutes, nextNightsideAt}: SubstormState): PhaseDescription {
-  const headline = nextNightsideAt === null ? 'No substorm building' : 'No build-up in sight';
+  const headline = nextNightsideAt === null ? 'No substorm building' : 'No buildup in sight';
   if (!southwardMinutes) {
-    return {headline, detail: 'A substorm usually needs 20 minutes or more of strongly south Bz.'};
+    return {headline, detail: `${SUBSTORM_DEFINITION} It takes 20 minutes or more of the right solar wind to build.`};
   }
   const duration = formatDuration(southwardMinutes * MINUTE_MS);
   return {
     headline: 'No substorm yet',
-    detail: `Bz has been strongly south for ${duration}, so one could start to build.`,
+    detail: `${SUBSTORM_DEFINITION} The solar wind has been right for ${duration}, so one could start to build.`,
   };
 }
 
@@ -53,7 +55,8 @@ function describeGrowth({etaMin, southwardMinutes}: SubstormState): PhaseDescrip
 }
 
 function describeUnknown({southwardMinutes}: SubstormState): PhaseDescription {
-  const missingInput = southwardMinutes === null ? 'Bz reading from the solar wind' : 'reading from the satellites';
+  const missingInput =
+    southwardMinutes === null ? 'reading of the solar wind’s magnetic field' : 'reading from the satellites';
   return {headline: 'Can’t tell right now', detail: `There is no current ${missingInput}.`};
 }
 
@@ -71,7 +74,7 @@ export function describePhase({substorm, time}: Conditions, {formatTime}: Format
       };
     case 'Expansion':
       return {
-        headline: 'Substorm under\u00a0way',
+        headline: 'Substorm underway',
         detail: `It began at ${onsetTime}. The brightest part lasts about half an hour.`,
       };
     case 'Recovery':

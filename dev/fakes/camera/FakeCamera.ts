@@ -43,7 +43,11 @@ export class FakeCamera implements CameraService {
   }
 
   async openSession(signal: AbortSignal, onFailure: (error: Error) => void): Promise<CameraSession | null> {
-    const capabilities = FAKE_CAPABILITIES[this.devState.settings.cameraDevice];
+    const {cameraDevice} = this.devState.settings;
+    if (cameraDevice === 'inUse') {
+      throw new Error('camera is in use by another app');
+    }
+    const capabilities = FAKE_CAPABILITIES[cameraDevice];
     if (capabilities === null) {
       return null;
     }

@@ -1,7 +1,7 @@
 import type {DevSettings} from 'dev/devOptions';
 import type {CameraCapabilities} from 'domain/exposure/plan';
 
-export const FAKE_CAPABILITIES: Record<DevSettings['cameraDevice'], CameraCapabilities | null> = {
+export const FAKE_CAPABILITIES: Record<Exclude<DevSettings['cameraDevice'], 'inUse'>, CameraCapabilities | null> = {
   oneSecondShutter: {
     exposure: {durationS: {min: 1 / 8000, max: 1}, iso: {min: 34, max: 3264}},
     focus: {defaultInfinityPosition: 0.8, isMeasurable: true},
