@@ -13,8 +13,16 @@ it.each([
   ['Too quiet. It is visible here from about Kp 4.3.', {}],
   ['The aurora almost never comes this far from the poles.', {coordinates: MIAMI, isoTime: '2026-11-05T04:00Z'}],
   ['Daylight. It is dark enough from 17:48.', {isoTime: '2026-11-05T13:00Z'}],
+  ['Still some daylight.', {isoTime: '2026-11-05T17:30Z'}],
+  ['Dawn is breaking.', {isoTime: '2026-11-05T06:30Z'}],
   ['Daylight all night. Darkness returns on 1\u00a0September.', {coordinates: TROMSO, isoTime: '2026-06-21T22:00Z'}],
   ['There is no current aurora data.', {liveKp: null}],
 ])('says "%s"', (expectedText, options) => {
   expect(composeAdvice(createConditions(options), 'UTC', createTestFormatter())).toContain(expectedText);
+});
+
+it('names the zone of a time at a remote location', () => {
+  const formatter = createTestFormatter({deviceTimeZone: 'America/Chicago'});
+
+  expect(composeAdvice(createConditions({isoTime: '2026-11-05T13:00Z'}), 'UTC', formatter)).toContain('17:48 (UTC)');
 });

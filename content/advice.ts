@@ -7,6 +7,7 @@ import {findNextDarkDate, findTonight} from 'domain/night';
 import {computeMoon, computeSunAltitude, findDarkInterval, isMoonBright} from 'domain/sky';
 import type {Verdict} from 'domain/verdict';
 import type {OvalView} from 'domain/visibility';
+import {MINUTE_MS} from 'utils/duration';
 import {formatIsoDate} from 'utils/timeZone';
 
 const CIVIL_TWILIGHT_ALTITUDE = -6;
@@ -24,12 +25,21 @@ export function describeViewingDirection(verdict: Verdict, {bearing, elevation}:
   }
 }
 
-function describeDaylight({observer, time}: Conditions, timeZone: string, {formatTime}: Formatter): string {
-  const reason = computeSunAltitude(observer, time) > CIVIL_TWILIGHT_ALTITUDE ? 'Daylight' : 'Still some daylight';
+function describeSunlight({observer, time}: Conditions): string {
+  const sunAltitude = computeSunAltitude(observer, time);
+  if (sunAltitude > CIVIL_TWILIGHT_ALTITUDE) {
+    return 'Daylight';
+  }
+  const isSunRising = computeSunAltitude(observer, time + MINUTE_MS) > sunAltitude;
+  return isSunRising ? 'Dawn is breaking' : 'Still some daylight';
+}
+
+function describeDaylight(conditions: Conditions, timeZone: string, {formatTimeWithZone}: Formatter): string {
+  const {observer, time} = conditions;
   const tonight = findTonight(observer, time, timeZone);
   const darkness = findDarkInterval(observer, tonight);
   if (darkness) {
-    return `${reason}. It is dark enough from ${formatTime(darkness.start)}.`;
+    return `${describeSunlight(conditions)}. It is dark enough from ${formatTimeWithZone(darkness.start)}.`;
   }
   const nextDarkDate = findNextDarkDate(observer, tonight.date, timeZone);
   const returnText = nextDarkDate ? ` Darkness returns on ${formatIsoDate(nextDarkDate, 'd\u00a0MMMM')}.` : '';

@@ -50,3 +50,9 @@ it.each([
 ])('names the zone %s as %s on a device in UTC', (timeZone, expectedName) => {
   expect(createTestFormatter({timeZone}).formatForeignZone()).toBe(expectedName);
 });
+
+it('omits "yesterday" from a time within 12 hours', () => {
+  const {formatRecentTime} = createTestFormatter({currentTime: Date.parse('2026-11-06T00:22Z')});
+
+  expect(formatRecentTime(Date.parse('2026-11-05T23:01Z'))).toBe('23:01');
+});

@@ -1,4 +1,4 @@
-import {STALE_AFTER_MS} from 'domain/freshness';
+import {isFresh, STALE_AFTER_MS} from 'domain/freshness';
 import {roundToNearestThird} from 'domain/kp';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/duration';
 import {roundToDigits} from 'utils/math';
@@ -9,6 +9,8 @@ export const MISSING_VALUE = '—';
 const KM_PER_MILE = 1.609344;
 /** The smallest magnitude that rounds to 10.0. From here, Bz is shown without a decimal. */
 const MIN_INTEGER_BZ_NT = 9.95;
+/** Within this age, a time of day is unambiguous without its date. */
+const MAX_DATELESS_AGE_MS = 12 * HOUR_MS;
 // The no-break space keeps a time on one line.
 const TIME_PATTERNS = {'24h': {time: 'HH:mm', hour: 'HH'}, '12h': {time: 'h:mm\u00a0aaa', hour: 'haaa'}};
 
@@ -27,6 +29,8 @@ interface FormatterOptions extends DisplaySettings {
 export interface Formatter {
   /** "22:41" or "10:41 pm" */
   formatTime: (time: number) => string;
+  /** "22:41 (UTC+2)", or "22:41" when the device's clock shows the same time. */
+  formatTimeWithZone: (time: number) => string;
   /** "22" or "10pm", for an axis. */
   formatHour: (time: number) => string;
   /** "22:41", "yesterday 22:41" or "3 Oct, 22:41" */
@@ -126,7 +130,7 @@ export function createFormatter({
   function formatRecentTime(time: number): string {
     const date = getZonedDate(time, timeZone);
     const today = getZonedDate(currentTime, timeZone);
-    if (date === today) {
+    if (date === today || isFresh(time, currentTime, MAX_DATELESS_AGE_MS)) {
       return formatDate(time, patterns.time);
     }
     return formatDate(time, `${date === addDaysToDate(today, -1) ? "'yesterday'" : 'd MMM,'} ${patterns.time}`);
@@ -137,8 +141,14 @@ export function createFormatter({
     return offsetMs === getUtcOffsetMs(currentTime, deviceTimeZone) ? null : formatUtcOffset(offsetMs);
   }
 
+  function formatTimeWithZone(time: number): string {
+    const foreignZone = formatForeignZone();
+    return formatDate(time, patterns.time) + (foreignZone ? ` (${foreignZone})` : '');
+  }
+
   return {
     formatDate,
+    formatTimeWithZone,
     formatRecentTime,
     formatForeignZone,
     formatTime: time => formatDate(time, patterns.time),

@@ -12,7 +12,7 @@ const STATES = [
   {name: 'offline-without-cache', settings: {scenario: 'offlineWithoutCache'}, expectedText: 'You are offline'},
   {name: 'one-feed-failing', settings: {scenario: 'oneFeedFailing'}, expectedText: 'Could not update: cloud'},
   {name: 'all-feeds-failing', settings: {scenario: 'allFeedsFailing'}, expectedText: 'No data right now'},
-  {name: 'stale', settings: {scenario: 'frozenFeeds'}, expectedText: '56 min'},
+  {name: 'stale', settings: {scenario: 'frozenFeeds'}, expectedText: 'NOAA has sent nothing new'},
   {name: 'loading', settings: {scenario: 'loading'}, expectedText: 'Duluth'},
 ];
 
@@ -22,6 +22,12 @@ test('Now on a storm night @layout', async ({app, page}) => {
   await app.saveScreenshot('now-storm');
   await app.scrollToEnd();
   await app.saveScreenshot('now-storm-end');
+});
+
+test('Now: the cards with old data', async ({app, page}) => {
+  await app.openPath('/now', {scenario: 'offline', clockOffsetMinutes: 30});
+  await page.getByRole('button', {name: /^3-hour Kp: /}).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('now-offline-cards');
 });
 
 test('Now explains a measurement @layout', async ({app, page}) => {

@@ -1,24 +1,45 @@
 import type {ReactNode} from 'react';
 
 import {RetryNotice} from 'components/content/RetryNotice';
+import type {Formatter} from 'content/format';
 import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useFormatter} from 'hooks/useFormatter';
 
+const MAX_LISTED_FEED_COUNT = 2;
+
 interface FeedNoticeProps {
   status: FeedStatus;
+  /** The result of `findFrozenSince`, on a screen that shows NOAA's live data. */
+  frozenSince?: number | null;
+}
+
+function describeProblem(status: FeedStatus, frozenSince: number | null, {formatRecentTime}: Formatter): string | null {
+  const {failedLabels, lastUpdatedAt} = status;
+
+  function appendUpdateTime(message: string, updatedAt: number | null): string {
+    return updatedAt === null ? message : `${message} Last updated ${formatRecentTime(updatedAt)}.`;
+  }
+
+  if (status.isOffline) {
+    return appendUpdateTime('Offline.', lastUpdatedAt);
+  }
+  if (failedLabels.length > MAX_LISTED_FEED_COUNT) {
+    return appendUpdateTime('Could not update the aurora data.', status.failedFeedsUpdatedAt);
+  }
+  if (status.hasEveryFeedFailed) {
+    return appendUpdateTime('Could not update.', lastUpdatedAt);
+  }
+  if (failedLabels.length > 0) {
+    return `Could not update: ${failedLabels.join(', ')}.`;
+  }
+  return frozenSince === null ? null : `NOAA has sent nothing new since ${formatRecentTime(frozenSince)}.`;
 }
 
 /** Says why the data on screen is not current. Renders nothing while every feed works. */
-export function FeedNotice({status}: FeedNoticeProps): ReactNode {
-  const formatter = useFormatter();
-  const {isOffline, failedLabels, lastUpdatedAt} = status;
-  if (lastUpdatedAt === null || (!isOffline && failedLabels.length === 0)) {
+export function FeedNotice({status, frozenSince = null}: FeedNoticeProps): ReactNode {
+  const message = describeProblem(status, frozenSince, useFormatter());
+  if (status.lastUpdatedAt === null || message === null) {
     return null;
   }
-  const lastUpdated = `Last updated ${formatter.formatRecentTime(lastUpdatedAt)}.`;
-  const failureMessage = status.hasEveryFeedFailed
-    ? `Could not update. ${lastUpdated}`
-    : `Could not update: ${failedLabels.join(', ')}.`;
-  const message = isOffline ? `Offline. ${lastUpdated}` : failureMessage;
-  return <RetryNotice isOffline={isOffline} message={message} onRetry={status.refreshFeeds} />;
+  return <RetryNotice isOffline={status.isOffline} message={message} onRetry={status.refreshFeeds} />;
 }

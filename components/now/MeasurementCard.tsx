@@ -19,10 +19,11 @@ export function MeasurementCard({measurement, section, isOffline, footer}: Measu
   const isStale = isOffline || reading === null || reading.isStale;
   const currentColor = isFavorable ? 'accent' : 'text.muted';
   const noteColor = isStale ? 'text.stale' : currentColor;
+  const valueWithUnit = unit ? `${valueText} ${unit}` : valueText;
   return (
     <ReadingCard
       label={label}
-      summary={reading ? `${valueText} ${unit}. ${note}` : 'No data'}
+      summary={reading ? `${valueWithUnit}. ${note}` : 'No data'}
       explanation={explanation}
       reading={reading}
       isStale={isStale}
@@ -31,7 +32,7 @@ export function MeasurementCard({measurement, section, isOffline, footer}: Measu
       <Row justify="space-between" gap={6}>
         <Row align="baseline" gap={3}>
           <TitleText color={isStale ? 'text.stale' : 'text'}>{valueText}</TitleText>
-          {reading && <CaptionText color={isStale ? 'text.stale' : 'text.muted'}>{unit}</CaptionText>}
+          {reading && unit && <CaptionText color={isStale ? 'text.stale' : 'text.muted'}>{unit}</CaptionText>}
         </Row>
         <Sparkline {...trend} color={noteColor} />
       </Row>

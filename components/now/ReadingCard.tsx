@@ -14,6 +14,9 @@ import type {ForecastSection, RootNavigation} from 'routes';
 import {PALETTE} from 'theme/colors';
 import {CARD_PADDING, CARD_RADIUS} from 'theme/layout';
 
+/** The age extends into the card's padding, so that it fits beside the longest label on a 320-point screen. */
+const AGE_OUTSET = 7;
+
 const styles = StyleSheet.create({inert: {pointerEvents: 'none'}, passThrough: {pointerEvents: 'box-none'}});
 
 interface ReadingCardProps {
@@ -63,11 +66,11 @@ export function ReadingCard({
         onPress={handlePress}
         style={[StyleSheet.absoluteFill, {backgroundColor: PALETTE.surface, borderRadius: CARD_RADIUS}]}
       />
-      <Row justify="space-between" gap={4} style={styles.passThrough}>
+      <Row justify="space-between" gap={2} style={styles.passThrough}>
         <Column aria-hidden style={[styles.inert, {flexShrink: 1}]}>
           <CaptionText weight="bold">{label}</CaptionText>
         </Column>
-        <ExplanationButton explanation={explanation} caption={age} />
+        <ExplanationButton explanation={explanation} caption={age} style={{marginRight: -AGE_OUTSET}} />
       </Row>
       <Column aria-hidden gap={2} style={[styles.inert, {marginTop: -10}]}>
         {children}

@@ -23,12 +23,12 @@ function describeActivePhase({phase, etaMin}: SubstormState): string | null {
   }
 }
 
-/** Shown in darkness while a substorm is building or running. */
+/** Shown in darkness while a substorm is building or running, except where no Kp makes the aurora visible. */
 export function SubstormLink(): ReactNode {
   const navigation = useNavigation<RootNavigation>();
-  const {substorm, visibility} = useConditions().conditions;
+  const {substorm, visibility, observer} = useConditions().conditions;
   const message = describeActivePhase(substorm);
-  if (message === null || !visibility.isDark) {
+  if (message === null || !visibility.isDark || observer.visibleKp === null) {
     return null;
   }
 

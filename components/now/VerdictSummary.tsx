@@ -1,90 +1,75 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useMemo} from 'react';
 
 import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Skeleton} from 'components/content/Skeleton';
-import {Column, Icon, Row, TouchTarget} from 'components/core';
+import {Column, Row} from 'components/core';
+import {VerdictAdvice} from 'components/now/VerdictAdvice';
 import {BodyText, VerdictText} from 'components/text';
-import {composeAdvice} from 'content/advice';
-import {formatAge, formatKp} from 'content/format';
 import {NOW_EXPLANATIONS} from 'content/now/explanations';
-import {computeConditions, type Conditions} from 'domain/conditions';
-import {isVerdictAtLeast, type Verdict} from 'domain/verdict';
+import {describeVerdictBasis} from 'content/now/verdict';
+import type {Verdict} from 'domain/verdict';
+import {computeLastKnownConditions, hasFreshVerdictData} from 'domain/verdictAge';
 import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
-import type {RootNavigation} from 'routes';
 import {type ColorToken, VERDICT_COLORS} from 'theme/colors';
 import {GAP} from 'theme/layout';
+
+const SKELETON = (
+  <Column gap={GAP} paddingVertical={8}>
+    <Skeleton height={44} width={170} color="surface.raised" />
+    <Skeleton height={18} width="80%" color="surface.raised" />
+  </Column>
+);
 
 interface VerdictSummaryProps {
   status: FeedStatus;
 }
 
-function getVerdictColor(verdict: Verdict | null, isOffline: boolean): ColorToken {
-  if (verdict === null || isOffline) {
+function getVerdictColor(verdict: Verdict | null, isStale: boolean): ColorToken {
+  if (verdict === null || isStale) {
     return 'text.stale';
   }
   return verdict === 'None' ? 'text' : VERDICT_COLORS[verdict];
 }
 
-/** The Kp behind the verdict and the age of its data. */
-function describeBasis({liveKp, grid, time}: Conditions): string {
-  if (liveKp) {
-    return `Live Kp ${formatKp(liveKp.value)} · ${formatAge(liveKp.updatedAt, time)}`;
-  }
-  return grid ? formatAge(grid.observedAt, time) : '';
-}
-
+/** The current verdict. Offline or with stale data, it is the last known verdict, in gray and with its time. */
 export function VerdictSummary({status}: VerdictSummaryProps): ReactNode {
-  const navigation = useNavigation<RootNavigation>();
   const {location, conditions, feedData} = useConditions();
-  const formatter = useFormatter(location.timeZone);
-  const {verdict, isDark} = conditions.visibility;
-
-  function handleAdvicePress(): void {
-    navigation.navigate('tabs', {screen: 'map', params: {view: 'compass'}});
+  const {timeZone} = location;
+  const {formatRecentTime} = useFormatter();
+  const isStale = conditions.visibility.isDark && (status.isOffline || !hasFreshVerdictData(conditions));
+  const lastConditions = useMemo(
+    () => (isStale ? computeLastKnownConditions(feedData, conditions, timeZone) : null),
+    [isStale, feedData, conditions, timeZone],
+  );
+  const displayedConditions = lastConditions ?? conditions;
+  const {verdict} = displayedConditions.visibility;
+  const hasCachedKp = feedData.minuteKp !== undefined || feedData.kp !== undefined;
+  const isUpdating = status.state === 'loading' || status.isFetchingWithoutFailure;
+  if (verdict === null && !hasCachedKp && isUpdating) {
+    return SKELETON;
   }
 
-  function describeLastVerdict(lastUpdatedAt: number): string {
-    const last = computeConditions(feedData, conditions.observer, lastUpdatedAt).visibility;
-    return last.isDark && last.verdict
-      ? ` Last known: ${last.verdict}, ${formatter.formatRecentTime(lastUpdatedAt)}.`
-      : '';
-  }
-
-  if (verdict === null && (status.state === 'loading' || status.isFetchingWithoutFailure)) {
-    return (
-      <Column gap={GAP} paddingVertical={8}>
-        <Skeleton height={44} width={170} color="surface.raised" />
-        <Skeleton height={18} width="80%" color="surface.raised" />
-      </Column>
-    );
-  }
-
-  const lastVerdict =
-    verdict === null && status.lastUpdatedAt !== null ? describeLastVerdict(status.lastUpdatedAt) : '';
-  const advice = <BodyText>{composeAdvice(conditions, location.timeZone, formatter) + lastVerdict}</BodyText>;
+  const updateSuffix = isUpdating ? ' Updating…' : '';
   return (
     <Column>
       <Row justify="space-between" align="flex-end" wrap>
-        <VerdictText role="heading" color={getVerdictColor(verdict, status.isOffline && isDark)}>
+        <VerdictText role="heading" color={getVerdictColor(verdict, isStale)}>
           {verdict ?? 'Unknown'}
         </VerdictText>
-        <ExplanationButton explanation={NOW_EXPLANATIONS.verdict} caption={describeBasis(conditions)} />
+        <ExplanationButton
+          explanation={NOW_EXPLANATIONS.verdict}
+          caption={lastConditions ? '' : describeVerdictBasis(conditions)}
+        />
       </Row>
-      {isVerdictAtLeast(verdict, 'Possible') ? (
-        <TouchTarget
-          accessibilityHint="Opens the compass"
-          onPress={handleAdvicePress}
-          style={{marginVertical: -10, paddingVertical: 10}}>
-          <Row justify="space-between" gap={GAP}>
-            {advice}
-            <Icon name="compass-outline" size={22} color="text.muted" />
-          </Row>
-        </TouchTarget>
+      {lastConditions && (
+        <BodyText weight="bold">{`As of ${formatRecentTime(lastConditions.time)}.${updateSuffix}`}</BodyText>
+      )}
+      {verdict === null && isUpdating ? (
+        <BodyText>Updating…</BodyText>
       ) : (
-        advice
+        <VerdictAdvice conditions={displayedConditions} timeZone={timeZone} isStale={isStale} />
       )}
     </Column>
   );

@@ -1,9 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {seedFeedCache} from 'dev/seedState';
+import {MIAMI} from 'tests/coordinates';
 import {createSteadyWind} from 'tests/createSteadyWind';
 import {restartServices} from 'tests/createTestServices';
 import {changeAppState, createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
+import {PALETTE} from 'theme/colors';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';
 
 const mockLoadCityList = jest.fn();
@@ -19,11 +22,16 @@ function countRequests(services, urlPart) {
   return services.providers.requestedUrls.filter(url => url.includes(urlPart)).length;
 }
 
-it('renders the verdict from the cache while no request has completed', async () => {
-  const services = await createAppServices({scenario: 'loading'});
-  await seedFeedCache(services, 6);
-
+/** `scenarioChanges` apply after the cache is filled. */
+async function renderWithCache(scenario, ageMinutes, scenarioChanges = {}) {
+  const services = await createAppServices({scenario});
+  await seedFeedCache(services, ageMinutes);
+  services.devState.updateScenario(scenarioChanges);
   await renderApp(restartServices(services));
+}
+
+it('renders the verdict from the cache while no request has completed', async () => {
+  await renderWithCache('loading', 6);
 
   expect(screen.getByRole('heading', {name: 'Visible'})).toBeOnTheScreen();
 });
@@ -84,12 +92,73 @@ it('follows the units of the locale', async () => {
   expect(getCard(/^Wind: 380 mi\/s/)).toBeOnTheScreen();
 });
 
-it('explains a measurement', async () => {
+it.each([
+  ['Bz', /South \(negative\) lets energy in/],
+  ['Newell coupling', /shown in thousands \(k\)/],
+  ['The verdict', /a fist at arm’s length covers about 10°/],
+])('explains "%s"', async (title, expectedText) => {
   await renderApp(await createAppServices());
 
-  await pressButton('Explain: Bz');
+  await pressButton(`Explain: ${title}`);
 
-  expect(screen.getByText(/South \(negative\) lets energy in/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says that a north Bz does not help', async () => {
+  await renderApp(await createAppServices({}, createSteadyWind({bz: 4})));
+
+  expect(getCard(/^Bz: .* North, not helping/)).toBeOnTheScreen();
+});
+
+it('hides the substorm link where no Kp makes the aurora visible', async () => {
+  await renderApp(
+    await createAppServices({clockOffsetMinutes: '15'}, {location: {...SAMPLE_LOCATIONS.duluth, ...MIAMI}}),
+  );
+
+  expect(screen.queryByText('A substorm has just started')).toBeNull();
+});
+
+describe('without live data', () => {
+  it.each([
+    ['loading', 26, 'As of 22:15. Updating…'],
+    ['offline', 48, 'As of 21:53.'],
+  ])('in the scenario %s, shows a verdict from %d minutes ago as stale', async (scenario, ageMinutes, expectedText) => {
+    await renderWithCache(scenario, ageMinutes);
+
+    expect(screen.getByRole('heading', {name: 'Visible'})).toHaveStyle({color: PALETTE['text.stale']});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows Unknown when the cache is over two hours old', async () => {
+    await renderWithCache('loading', 125);
+
+    expect(screen.getByRole('heading', {name: 'Unknown'})).toBeOnTheScreen();
+  });
+
+  it('shows the verdict of a usable grid as stale after 15 minutes', async () => {
+    await renderWithCache('storm', 16, {failingUrlParts: ['noaa']});
+
+    expect(screen.getByRole('heading', {name: 'Visible'})).toHaveStyle({color: PALETTE['text.stale']});
+  });
+
+  it('summarizes many failed feeds with the time of their last download', async () => {
+    await renderWithCache('storm', 90, {failingUrlParts: ['noaa']});
+
+    expect(screen.getByText('Could not update the aurora data. Last updated 21:11.')).toBeOnTheScreen();
+  });
+
+  it('reports frozen feeds with a retry action', async () => {
+    await renderApp(await createAppServices({scenario: 'frozenFeeds'}));
+
+    expect(screen.getByText(/^NOAA has sent nothing new since 21:4\d\.$/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+  });
+
+  it('does not call the 3-hourly Kp live', async () => {
+    await renderApp(await createAppServices({}, {failingUrlParts: ['k_index_1m', 'propagated', 'rtsw']}));
+
+    expect(screen.getByText('3-hour Kp 5.0')).toBeOnTheScreen();
+  });
 });
 
 describe('refreshing', () => {

@@ -6,13 +6,14 @@ export const NOW_EXPLANATIONS = {
     paragraphs: [
       'Overhead: the aurora is above you. Visible: you can see it with your own eyes from a dark spot. Possible: a camera may catch it. None: it is too light, too quiet or too far away.',
       'The verdict combines NOAA’s live aurora oval with live Kp, the highest one-minute Kp of the past hour. When the live oval is unavailable, a model of it stands in.',
+      'Heights are given in fists: a fist at arm’s length covers about 10° of sky.',
       'Cloud and moonlight do not change the verdict, but the advice mentions them. Town lights are not included.',
     ],
   },
   kp: {
     title: 'Kp index',
     paragraphs: [
-      'How disturbed Earth’s magnetic field is, from 0 to 9. The higher it goes, the further the aurora spreads from the poles.',
+      'How disturbed Earth’s magnetic field is, from 0 to 9. The higher it goes, the farther the aurora spreads from the poles.',
       'This is NOAA’s value for the last complete three hours. The verdict uses live Kp, which reacts within minutes and can differ.',
     ],
   },
@@ -33,7 +34,7 @@ export const NOW_EXPLANATIONS = {
   windSpeed: {
     title: 'Solar wind speed',
     paragraphs: [
-      'How fast particles from the Sun are streaming towards Earth. About 400 km/s (250 mi/s) is normal.',
+      'How fast particles from the Sun are streaming toward Earth. About 400 km/s (250 mi/s) is normal.',
       'Fast wind makes stronger aurora, as long as Bz points south.',
     ],
   },
@@ -41,7 +42,7 @@ export const NOW_EXPLANATIONS = {
     title: 'Newell coupling',
     paragraphs: [
       'How much energy the solar wind is feeding into Earth’s magnetic field. It combines wind speed, field strength and field direction.',
-      'About 4,000 is average. Above 10,000 for an hour usually brings a lively aurora.',
+      'It is shown in thousands (k). About 4\u00a0k is average. Above 10\u00a0k for an hour usually brings a lively aurora.',
     ],
   },
   cloud: {

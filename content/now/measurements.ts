@@ -58,7 +58,7 @@ export interface Measurement extends Interpretation {
   explanation: Explanation;
   reading: Reading<unknown> | null;
   valueText: string;
-  unit: string;
+  unit?: string;
   /** A step longer than `maxStepMs` is a gap. */
   trend: {samples: ValueSample[]; maxStepMs: number};
 }
@@ -74,12 +74,11 @@ function createTrend(samples: ValueSample[], {durationMs, maxStepMs} = MINUTE_TR
 export function describeKp({kp, observer: {visibleKp}, series}: Conditions): Measurement {
   const samples = extractValues(series.kp, sample => sample.kp);
   return {
-    label: 'Kp',
+    label: '3-hour Kp',
     explanation: NOW_EXPLANATIONS.kp,
     reading: kp,
     valueText: formatKp(kp?.value),
-    unit: '3 h',
-    note: visibleKp === null ? 'Not visible this far out' : `Visible here from ${formatThresholdKp(visibleKp)}`,
+    note: visibleKp === null ? 'Not visible this far out' : `Visible here from\u00a0${formatThresholdKp(visibleKp)}`,
     isFavorable: kp !== null && visibleKp !== null && isKpAtLeast(kp.value, visibleKp),
     trend: createTrend(samples, KP_TREND),
   };
@@ -126,7 +125,10 @@ function interpretBz(samples: ValueSample[]): Interpretation {
     return NO_DATA;
   }
   const isSouth = southwardMinutes > 0;
-  return {note: isSouth ? `South for ${formatDuration(southwardMinutes * MINUTE_MS)}` : 'North', isFavorable: isSouth};
+  return {
+    note: isSouth ? `South for ${formatDuration(southwardMinutes * MINUTE_MS)}` : 'North, not helping',
+    isFavorable: isSouth,
+  };
 }
 
 export function describeBz({bz, series}: Conditions): Measurement {
@@ -168,7 +170,7 @@ export function describeNewell({newell, series}: Conditions): Measurement {
 export function describeCloudCover({cloud, cloudForecast, time}: Conditions): Measurement {
   const hours = cloudForecast?.value ?? [];
   const nextHour = findCloudHour(hours, time + HOUR_MS);
-  const nextHourNote = nextHour ? `, next hour ${formatPercent(nextHour.cloudTotal)}` : '';
+  const nextHourNote = nextHour ? `, next\u00a0hour\u00a0${formatPercent(nextHour.cloudTotal)}` : '';
   const forecastHours = sliceWindow(hours, time + CLOUD_TREND_MS, CLOUD_TREND_MS + HOUR_MS);
   return {
     label: 'Cloud',

@@ -15,6 +15,8 @@ export interface FeedStatus {
   failedLabels: string[];
   hasEveryFeedFailed: boolean;
   lastUpdatedAt: number | null;
+  /** The last successful download among the feeds that have failed. */
+  failedFeedsUpdatedAt: number | null;
   refreshFeeds: () => Promise<unknown>;
 }
 
@@ -48,6 +50,7 @@ export function useFeedStatus(allQueries: FeedQuery<unknown>[]): FeedStatus {
     failedLabels: [...new Set(failedQueries.map(query => query.label))],
     hasEveryFeedFailed,
     lastUpdatedAt,
+    failedFeedsUpdatedAt: max(failedQueries, query => query.data?.fetchedAt) ?? null,
     refreshFeeds: () => Promise.all(queries.map(query => query.downloadNow())),
   };
 }

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createFreshInstallServices, pressButton, renderApp} from 'tests/renderApp';
 
-const CARD_LABELS = ['Kp', 'Local K', 'Wind', 'Bz', 'Newell', 'Storm scales', 'Cloud'];
+const CARD_LABELS = ['3-hour Kp', 'Local K', 'Wind', 'Bz', 'Newell', 'Storm scales', 'Cloud'];
 const AGE_UNDER_15_MINUTES = String.raw`Age: (now|(\d|1[0-4]) min)\.$`;
 
 it('acceptance check 1: a first run with location granted shows the area, magLat and current cards', async () => {
