@@ -14,10 +14,10 @@ import {useFormatter} from 'hooks/useFormatter';
 import {clampValue} from 'utils/math';
 
 /** The height of everything on the screen except the dial, at the default text size. */
-const CONTENT_HEIGHT = 480;
-const DIAL_SIZE = {min: 130, max: 240};
+const CONTENT_HEIGHT = 456;
+const DIAL_SIZE = {min: 110, max: 240};
 
-/** A red screen has no grey for a stale value, so such a value shows as missing. */
+/** A red screen has no gray for a stale value, so such a value shows as missing. */
 export function WatchConditions(): ReactNode {
   const {height, fontScale} = useWindowDimensions();
   const {location, conditions} = useConditions();

@@ -1,10 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 import {useKeepAwake} from 'expo-keep-awake';
 
+import {SAMPLE_LOCATIONS} from 'dev/scenarios';
 import {seedFeedCache} from 'dev/seedState';
-import {CHECK_HISTORY_STORE} from 'storage/alertLog';
+import {ALERT_LOG_STORE, CHECK_HISTORY_STORE} from 'storage/alertLog';
+import {addLocation} from 'tasks/savedLocations';
 import {createSteadyWind} from 'tests/createSteadyWind';
 import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
+import {createAlertEvent} from 'tests/sampleEntries';
+import {updateStore} from 'tests/updateStore';
 import {MINUTE_MS} from 'utils/duration';
 
 jest.mock('expo-keep-awake');
@@ -74,7 +78,39 @@ it('alerts a free user within a minute of a rise in Kp', async () => {
   await advanceMinute(services);
 
   expect(services.push.getDelivered()).toMatchObject([{title: 'Aurora Visible Now: Edinburgh'}]);
-  expect(screen.getByText('Aurora Visible Now · 22:11 · Sent')).toBeOnTheScreen();
+});
+
+it('names the location of the last alert', async () => {
+  const services = await createAppServices({scenario: 'quiet'});
+  await updateStore(services, ALERT_LOG_STORE, [createAlertEvent({firedAt: services.clock.getTime()})]);
+
+  await renderApp(services, 'night-watch');
+
+  expect(screen.getByText('Last alert: Duluth, 22:10 · Sent')).toBeOnTheScreen();
+});
+
+it('shows the time and the zone of a remote location', async () => {
+  const services = await createAppServices({scenario: 'quiet'});
+  await addLocation(services, SAMPLE_LOCATIONS.tromso);
+
+  await renderApp(services, 'night-watch');
+
+  expect(screen.getByText('23:10 (UTC+1) there')).toBeOnTheScreen();
+});
+
+it('warns about the connection while requests get no response', async () => {
+  await renderNightWatch({scenario: 'loading'});
+
+  expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+});
+
+it('warns about the connection when downloads fail while the data is still fresh', async () => {
+  const services = await renderNightWatch({scenario: 'quiet'});
+
+  services.devState.updateScenario({failingUrlParts: ['https://']});
+  await advanceMinute(services);
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });
 
 it('lists only the blockers that apply while the app is open', async () => {

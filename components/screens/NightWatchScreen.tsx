@@ -4,17 +4,17 @@ import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ScrollContent} from 'components/content/ScrollContent';
-import {Column, Row, TouchTarget} from 'components/core';
+import {Column, TouchTarget} from 'components/core';
 import {RED_TEXT} from 'components/nightWatch/textStyles';
 import {WatchConditions} from 'components/nightWatch/WatchConditions';
+import {WatchHeader} from 'components/nightWatch/WatchHeader';
+import {WatchNotices} from 'components/nightWatch/WatchNotices';
 import {WatchStatus} from 'components/nightWatch/WatchStatus';
-import {BodyText, SecondaryText, TitleText} from 'components/text';
+import {BodyText} from 'components/text';
 import {useNightWatchChecks} from 'hooks/alerts/useNightWatchChecks';
 import {useCloseScreen} from 'hooks/useCloseScreen';
-import {useConditions} from 'hooks/useConditions';
-import {useFormatter} from 'hooks/useFormatter';
 import {useIsScreenActive} from 'hooks/useIsScreenActive';
-import {CARD_PADDING, CONTROL_RADIUS, GAP} from 'theme/layout';
+import {CARD_PADDING, CONTROL_RADIUS, GAP, SCREEN_MARGIN} from 'theme/layout';
 import {NIGHT_WATCH_COLORS} from 'theme/nightWatch';
 
 /** While mounted, keeps the display on and hides the white status bar. */
@@ -27,29 +27,21 @@ function DisplayLock(): ReactNode {
 export function NightWatchScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const isScreenActive = useIsScreenActive();
-  const {location, conditions} = useConditions();
-  const {formatTime} = useFormatter();
   const closeScreen = useCloseScreen();
   useNightWatchChecks();
   return (
     <Column flex={1} style={{paddingTop: insets.top, backgroundColor: NIGHT_WATCH_COLORS.background}}>
       {isScreenActive && <DisplayLock />}
-      <ScrollContent alwaysBounceVertical={false} showsVerticalScrollIndicator={false}>
-        <Row gap={GAP} style={{paddingTop: GAP}}>
-          <Column flex={1}>
-            <BodyText role="heading" weight="bold" style={RED_TEXT.muted}>
-              Night Watch
-            </BodyText>
-            <SecondaryText numberOfLines={1} style={RED_TEXT.muted}>
-              {location.name}
-            </SecondaryText>
-          </Column>
-          <TitleText weight="regular" style={RED_TEXT.muted}>
-            {formatTime(conditions.time)}
-          </TitleText>
-        </Row>
+      <ScrollContent
+        alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{paddingBottom: 4}}>
+        <WatchHeader />
+        <WatchNotices />
         <WatchConditions />
         <WatchStatus />
+      </ScrollContent>
+      <Column paddingHorizontal={SCREEN_MARGIN} style={{paddingTop: 8, paddingBottom: insets.bottom + GAP}}>
         <TouchTarget
           onPress={closeScreen}
           style={{
@@ -62,7 +54,7 @@ export function NightWatchScreen(): ReactNode {
             End Night Watch
           </BodyText>
         </TouchTarget>
-      </ScrollContent>
+      </Column>
     </Column>
   );
 }

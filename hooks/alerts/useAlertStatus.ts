@@ -67,7 +67,7 @@ export function useAlertStatus(): AlertStatus {
     alertState,
     notificationStatus: notificationPermission.status,
     isOffline: feedStatus.isOffline,
-    isDataMissing: conditions.visibility.verdict === null && !feedStatus.isFetching,
+    isDataMissing: conditions.visibility.verdict === null && !feedStatus.isFetchingWithoutFailure,
     hasDarknessTonight,
     visibleKp: conditions.observer.visibleKp,
     cloudTotal: getFreshValue(conditions.cloud)?.cloudTotal ?? null,
