@@ -3,7 +3,7 @@ import {MONTHS_PER_YEAR} from 'utils/duration';
 
 export const PURCHASE_MESSAGES = {
   pending: 'Your purchase is waiting for approval. Pro unlocks as soon as it goes through.',
-  cancelled: 'Purchase cancelled. You were not charged.',
+  cancelled: 'Purchase canceled. You were not charged.',
   purchaseFailed: 'The purchase did not go through. Try again, or use Restore if you were charged.',
   restoreFailed: 'Could not reach the store to restore. Check your connection and try again.',
   nothingToRestore: 'Nothing to restore: this store account has no active subscription.',

@@ -57,14 +57,15 @@ test('Locations: offline', async ({app, page}) => {
 
 test('Locations: add one @layout', async ({app, page}) => {
   await app.openPath('/locations');
-  await app.pressButton('Add a place');
+  await app.pressButton('Add a location');
   await page.getByRole('textbox', {name: 'Town or city'}).fill('Fairb');
   await app.saveScreenshot('locations-add');
   await page
     .getByRole('button', {name: /^Fairbanks/})
     .first()
     .click();
-  await expect(page.getByRole('radio', {name: /Fairbanks/})).toBeChecked();
+  await expect(page.getByRole('radio', {name: /Fairbanks/})).not.toBeChecked();
+  await app.saveScreenshot('locations-added');
 });
 
 test('Locations: a full list', async ({app, page}) => {

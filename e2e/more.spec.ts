@@ -1,6 +1,6 @@
 import {expect, test} from 'e2e/fixtures';
 
-test('More leads to About and the licences @layout', async ({app, page}) => {
+test('More leads to About and the licenses @layout', async ({app, page}) => {
   await app.openPath('/more');
   await expect(page.getByText('Watching Duluth')).toBeVisible();
   await app.saveScreenshot('more');
@@ -11,7 +11,7 @@ test('More leads to About and the licences @layout', async ({app, page}) => {
   await app.scrollToEnd();
   await app.saveScreenshot('about-end');
 
-  await app.pressButton('Open-source licences');
+  await app.pressButton('Open-source licenses');
   await app.saveScreenshot('licenses');
   await app.pressButton('css-select');
   await expect(page.getByText('Redistribution and use')).toBeVisible();

@@ -6,7 +6,7 @@ const STATES = [
   {name: 'unreachable', settings: {billing: 'unreachable'}, expectedText: 'Could not load prices'},
   {name: 'active', settings: {subscription: 'pro'}, expectedText: 'Pro is active'},
   {name: 'pending', settings: {billing: 'pending'}, buttonName: 'Continue', expectedText: 'waiting for approval'},
-  {name: 'cancelled', settings: {billing: 'cancelled'}, buttonName: 'Continue', expectedText: 'Purchase cancelled'},
+  {name: 'cancelled', settings: {billing: 'cancelled'}, buttonName: 'Continue', expectedText: 'Purchase canceled'},
   {name: 'failed', settings: {billing: 'fails'}, buttonName: 'Continue', expectedText: 'did not go through'},
   {name: 'nothing-to-restore', settings: {}, buttonName: 'Restore purchases', expectedText: 'Nothing to restore'},
 ];

@@ -23,8 +23,8 @@ export async function selectLocation({getStore}: CoreServices, id: string): Prom
   await getStore(PREFERENCES_STORE).updateValue(preferences => ({...preferences, selectedLocationId: id}));
 }
 
-/** Saves and selects `location`. A saved location at the same coordinates is selected instead. */
-export async function addLocation(services: CoreServices, location: NamedLocation): Promise<void> {
+/** Resolves to the id of the new entry, or to that of a saved location at the same coordinates. */
+export async function saveLocation(services: CoreServices, location: NamedLocation): Promise<string> {
   function isSameLocation(saved: SavedLocation): boolean {
     return !saved.isCurrent && saved.lat === location.lat && saved.lon === location.lon;
   }
@@ -32,7 +32,12 @@ export async function addLocation(services: CoreServices, location: NamedLocatio
   const locations = await services
     .getStore(LOCATIONS_STORE)
     .updateValue(saved => (saved.some(isSameLocation) ? saved : [...saved, newLocation]));
-  await selectLocation(services, (locations.find(isSameLocation) ?? newLocation).id);
+  return (locations.find(isSameLocation) ?? newLocation).id;
+}
+
+/** Saves and selects `location`. */
+export async function addLocation(services: CoreServices, location: NamedLocation): Promise<void> {
+  await selectLocation(services, await saveLocation(services, location));
 }
 
 /** Creates or moves the entry that follows the device. */

@@ -7,7 +7,7 @@ import {CaptionText} from 'components/text';
 /** The attribution line of a list that shows cloud cover. */
 export function CloudCredit(): ReactNode {
   return (
-    <Row wrap style={{columnGap: 4}}>
+    <Row wrap style={{columnGap: 4, flexShrink: 1}}>
       <CaptionText aria-hidden>Weather data by</CaptionText>
       <OpenMeteoLink />
     </Row>

@@ -26,7 +26,7 @@ export function LocationPicker({onSelect, suggestions}: LocationPickerProps): Re
   // Both modes stay mounted, so that switching keeps what was typed.
   return (
     <>
-      <SegmentedControl label="How to choose a place" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <SegmentedControl label="How to choose a location" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       <Column gap={GAP} style={{display: mode === 'search' ? 'flex' : 'none'}}>
         <CitySearch onSelect={onSelect} suggestions={suggestions} />
       </Column>

@@ -27,6 +27,7 @@ it('labels an alert that the system refused', async () => {
   await renderApp(await createAppServices({notificationPermission: 'denied'}), 'alert-log');
 
   expect(screen.getByText('Refused')).toBeOnTheScreen();
+  expect(screen.getByText(/Notifications were off/)).toBeOnTheScreen();
 });
 
 it('reads the log again after a storage error', async () => {

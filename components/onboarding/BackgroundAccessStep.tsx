@@ -22,7 +22,7 @@ export function BackgroundAccessStep({navigation}: OnboardingScreenProps<'backgr
       verdict="Visible"
       title={'Alerts that\ntravel with you'}
       message="Allow location all the time, and alerts use where you are even when the app is closed."
-      footnote={{icon: 'bookmark-outline', text: 'Without it, alerts use the place where you last opened the app.'}}>
+      footnote={{icon: 'bookmark-outline', text: 'Without it, alerts use the location where you last opened the app.'}}>
       <ActionButton label="Allow in the background" onPress={handleAllow} />
       <ActionButton label="Keep my last location" variant="plain" onPress={handleContinue} />
     </OnboardingStep>

@@ -31,7 +31,7 @@ export function LocationAccessStep({navigation}: OnboardingScreenProps<'location
         text: 'Your exact position stays on your phone. The cloud forecast gets only a rough area.',
       }}>
       <ActionButton label="Use my location" icon="navigate" onPress={handleAllow} isBusy={isLocating} />
-      <ActionButton label="Choose a place instead" variant="plain" onPress={handleSkip} isDisabled={isLocating} />
+      <ActionButton label="Choose a location instead" variant="plain" onPress={handleSkip} isDisabled={isLocating} />
     </OnboardingStep>
   );
 }

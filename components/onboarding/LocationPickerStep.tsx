@@ -19,7 +19,7 @@ export function LocationPickerStep({navigation, route}: OnboardingScreenProps<'l
   }
 
   return (
-    <Screen title="Choose a place">
+    <Screen title="Choose a location">
       <ScrollContent>
         {reason !== 'chosen' && <LocateFailureNotice reason={reason} />}
         <LocationPicker onSelect={handleSelect} />

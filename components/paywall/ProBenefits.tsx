@@ -5,9 +5,9 @@ import {BodyText, SecondaryText} from 'components/text';
 import {GAP} from 'theme/layout';
 
 const BENEFITS: {icon: IconName; title: string; detail: string}[] = [
-  {icon: 'notifications-outline', title: 'Every rise, all night', detail: 'With your own threshold and quiet hours'},
+  {icon: 'notifications-outline', title: 'Every rise, all night', detail: 'Your own threshold and quiet hours'},
   {icon: 'flash-outline', title: 'Storm mode', detail: 'Faster checks while activity builds'},
-  {icon: 'earth-outline', title: 'The oval 72 hours ahead', detail: 'And planning for any place and date'},
+  {icon: 'earth-outline', title: 'The oval 72 hours ahead', detail: 'And trip planning for any location'},
   {icon: 'grid-outline', title: 'Four home-screen widgets', detail: 'Oval, Kp, cloud and live conditions'},
 ];
 

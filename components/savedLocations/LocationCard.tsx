@@ -12,6 +12,7 @@ import {describeCloud} from 'content/sky';
 import {computeLiveVisibility} from 'domain/conditions';
 import type {SavedLocation} from 'domain/location';
 import {getObserver} from 'domain/observer';
+import {hasFreshVerdictData} from 'domain/verdictAge';
 import {useCachedCloud} from 'hooks/feeds/useCachedCloud';
 import {useConditions} from 'hooks/useConditions';
 import {useHasLargeText} from 'hooks/useHasLargeText';
@@ -55,7 +56,7 @@ export function LocationCard({location, isSelected, isOffline, onSelect}: Locati
   const visibility = useMemo(() => computeLiveVisibility(conditions, getObserver(location)), [conditions, location]);
   const cloud = useCachedCloud(location, conditions.time);
   const hasLargeText = useHasLargeText();
-  const badge = <VisibilityBadge visibility={visibility} isStale={isOffline} />;
+  const badge = <VisibilityBadge visibility={visibility} isStale={isOffline || !hasFreshVerdictData(conditions)} />;
 
   return (
     <RadioOption value={location} isSelected={isSelected} onSelect={onSelect}>
@@ -72,6 +73,11 @@ export function LocationCard({location, isSelected, isOffline, onSelect}: Locati
               cloudTotal={cloud?.value.cloudTotal ?? null}
               isStale={isOffline || cloud === null || cloud.isStale}
             />
+            {isSelected && (
+              <SecondaryText color="accent" weight="bold">
+                Alerts watch this location
+              </SecondaryText>
+            )}
           </Column>
         </Row>
       </Card>

@@ -34,14 +34,14 @@ export function AboutScreen(): ReactNode {
         </ListSection>
         <ListSection
           title="Data"
-          footer="None of these organisations endorses this app. Every forecast is an estimate.">
+          footer="None of these organizations endorses this app. Every forecast is an estimate.">
           {DATA_CREDITS.map(credit => (
             <CreditRow key={credit.name} credit={credit} />
           ))}
         </ListSection>
-        <ListSection title="Licences">
+        <ListSection title="Licenses">
           <CreditRow credit={DATA_LICENSE} />
-          <LinkRow screen="licenses" title="Open-source licences" subtitle="The software this app is built on" />
+          <LinkRow screen="licenses" title="Open-source licenses" subtitle="The software this app is built on" />
         </ListSection>
       </ScrollContent>
     </Screen>

@@ -8,9 +8,13 @@ import {MAX_SAVED_LOCATION_COUNT, type NamedLocation} from 'domain/location';
 import {canAddLocation} from 'domain/savedLocations';
 import {useLocations} from 'hooks/location/useLocations';
 import {useCloseScreen} from 'hooks/useCloseScreen';
+import {useConditions} from 'hooks/useConditions';
+import {useShowToast} from 'hooks/useToast';
 
 export function AddLocationScreen(): ReactNode {
-  const {locations, addLocation} = useLocations();
+  const {locations, saveLocation} = useLocations();
+  const watchedLocation = useConditions().location;
+  const showToast = useShowToast();
   const closeScreen = useCloseScreen();
   // Stays true after a successful write, while the screen closes.
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -20,7 +24,8 @@ export function AddLocationScreen(): ReactNode {
       return;
     }
     setIsSubmitted(true);
-    if (await addLocation(location)) {
+    if (await saveLocation(location)) {
+      showToast({kind: 'success', message: `Saved ${location.name}. Alerts still watch ${watchedLocation.name}.`});
       closeScreen();
     } else {
       setIsSubmitted(false);
@@ -28,7 +33,7 @@ export function AddLocationScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Add a place">
+    <Screen title="Add a location">
       <ScrollContent>
         {isSubmitted || canAddLocation(locations) ? (
           <LocationPicker onSelect={handleSelect} />
@@ -37,8 +42,8 @@ export function AddLocationScreen(): ReactNode {
             icon="bookmarks-outline"
             color="warning"
             title="Your list is full"
-            message={`You can save up to ${MAX_SAVED_LOCATION_COUNT} places. Delete one to add another.`}
-            action={{label: 'Back to my places', onPress: closeScreen}}
+            message={`You can save up to ${MAX_SAVED_LOCATION_COUNT} locations. Delete one to add another.`}
+            action={{label: 'Back to Locations', onPress: closeScreen}}
           />
         )}
       </ScrollContent>

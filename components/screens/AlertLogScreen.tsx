@@ -5,7 +5,7 @@ import {ExplanationButton} from 'components/content/ExplanationButton';
 import {Screen} from 'components/content/Screen';
 import {AlertEventRow} from 'components/logs/AlertEventRow';
 import {LogList} from 'components/logs/LogList';
-import {ALERT_LOG_EXPLANATION, describeAlertReadings} from 'content/alerts/logs';
+import {ALERT_LOG_EXPLANATION} from 'content/alerts/logs';
 import type {AlertEvent} from 'domain/alerts/event';
 import {useFormatter} from 'hooks/useFormatter';
 import type {RootScreenProps} from 'routes';
@@ -23,8 +23,7 @@ export function AlertLogScreen({navigation}: RootScreenProps<'alertLog'>): React
   }
 
   function renderEvent(event: AlertEvent): ReactNode {
-    const subtitle = `${formatTime(event.firedAt)} · ${event.locationName} · ${describeAlertReadings(event)}`;
-    return <AlertEventRow event={event} subtitle={subtitle} />;
+    return <AlertEventRow event={event} timeText={formatTime(event.firedAt)} />;
   }
 
   return (

@@ -8,7 +8,7 @@ import {SecondaryText} from 'components/text';
 import {loadLicenseCatalog, type PackageNotice} from 'content/about/licenses';
 
 const LIST_HEADER = (
-  <SecondaryText>Aurora Alert is built on the work of these projects. Tap one to read its licence.</SecondaryText>
+  <SecondaryText>Aurora Alert is built on the work of these projects. Tap one to read its license.</SecondaryText>
 );
 
 function getNoticeKey({name, license}: PackageNotice): string {
@@ -35,7 +35,7 @@ export function LicensesScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Open-source licences">
+    <Screen title="Open-source licenses">
       <CardList
         items={notices}
         header={LIST_HEADER}

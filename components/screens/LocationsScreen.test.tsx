@@ -26,6 +26,12 @@ async function typeNewName(name) {
   await fireEvent.changeText(screen.getByLabelText('Name'), name);
 }
 
+async function addTromso() {
+  await pressButton('Add a location');
+  await fireEvent.changeText(screen.getByLabelText('Town or city'), 'tromso');
+  await pressButton(/^Tromsø/);
+}
+
 async function deleteLocation(name) {
   await pressButton('Edit');
   await pressButton(`Delete ${name}`);
@@ -70,24 +76,50 @@ it('returns to Now with the selected location', async () => {
   expect(screen.getByText('67.5° geomagnetic')).toBeOnTheScreen();
 });
 
+it('labels the watched location', async () => {
+  await renderLocations();
+
+  expect(screen.getByRole('radio', {name: /Alerts watch this location/})).toHaveTextContent(/Edinburgh/);
+});
+
+it('confirms a change of the watched location', async () => {
+  await renderLocations();
+
+  await selectOption(/Tromsø/);
+
+  expect(screen.getByText('Alerts now watch Tromsø.')).toBeOnTheScreen();
+});
+
+it('hides the limit below 15 locations', async () => {
+  await renderLocations(createSavedLocations(14));
+
+  expect(screen.queryByText(/of 20 saved/)).toBeNull();
+});
+
 describe('adding', () => {
-  it('saves and selects the 20th location', async () => {
+  it('keeps the watched location', async () => {
+    await renderLocations([]);
+
+    await addTromso();
+
+    expect(screen.getByRole('radio', {name: /Edinburgh/})).toBeChecked();
+    expect(screen.getByText('Saved Tromsø. Alerts still watch Edinburgh.')).toBeOnTheScreen();
+  });
+
+  it('saves the 20th location', async () => {
     await renderLocations(createSavedLocations(19));
 
-    await pressButton('Add a place');
-    await fireEvent.changeText(screen.getByLabelText('Town or city'), 'tromso');
-    await pressButton(/^Tromsø/);
+    await addTromso();
 
-    expect(screen.getByRole('radio', {name: /Tromsø/})).toBeChecked();
     expect(screen.getByText('20 of 20 saved')).toBeOnTheScreen();
   });
 
   it('refuses a 21st location', async () => {
     await renderLocations(createSavedLocations(20));
 
-    await pressButton('Add a place');
+    await pressButton('Add a location');
 
-    expect(screen.getByText('You can save up to 20 places. Delete one to add another.')).toBeOnTheScreen();
+    expect(screen.getByText('You can save up to 20 locations. Delete one to add another.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Town or city')).toBeNull();
   });
 
@@ -158,12 +190,20 @@ describe('deleting', () => {
     expect(screen.getByRole('radio', {name: /Tromsø/})).toBeChecked();
   });
 
+  it('names the location that replaces the watched one', async () => {
+    await renderLocations();
+
+    await deleteLocation('Edinburgh');
+
+    expect(screen.getByText('Alerts now watch Tromsø.')).toBeOnTheScreen();
+  });
+
   it('is unavailable for the last location', async () => {
     await renderLocations([]);
 
     await pressButton('Edit');
 
     expect(screen.getByRole('button', {name: 'Delete Edinburgh'})).toBeDisabled();
-    expect(screen.getByText(/^Alerts need a place to watch/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Alerts need a location to watch/)).toBeOnTheScreen();
   });
 });

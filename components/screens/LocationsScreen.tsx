@@ -15,6 +15,7 @@ import {LocationCard} from 'components/savedLocations/LocationCard';
 import {CaptionText, SecondaryText} from 'components/text';
 import {MAX_SAVED_LOCATION_COUNT, type SavedLocation} from 'domain/location';
 import {canDeleteLocation, countFixedLocations} from 'domain/savedLocations';
+import {findFrozenSince} from 'domain/verdictAge';
 import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useSavedLocationFeeds} from 'hooks/feeds/useSavedLocationFeeds';
 import {useLocations} from 'hooks/location/useLocations';
@@ -24,15 +25,18 @@ import {useDisclosure} from 'hooks/useDisclosure';
 import type {RootScreenProps} from 'routes';
 import {GAP, SCREEN_MARGIN} from 'theme/layout';
 
-const LAST_LOCATION_NOTE = 'Alerts need a place to watch. Add another before you delete this one.';
+/** The limit on saved locations is shown only when it is near. */
+const MIN_DISPLAYED_LOCATION_COUNT = 15;
+const LAST_LOCATION_NOTE = 'Alerts need a location to watch. Add another before you delete this one.';
 
 export function LocationsScreen({navigation}: RootScreenProps<'locations'>): ReactNode {
   const insets = useSafeAreaInsets();
   const {locations, selectLocation} = useLocations();
-  const {location: selectedLocation, conditions} = useConditions();
+  const {location: selectedLocation, conditions, feedData} = useConditions();
   const status = useFeedStatus(Object.values(useConditionsQueries()));
   const [isEditing, startEditing, stopEditing] = useDisclosure();
   const closeScreen = useCloseScreen();
+  const locationCount = countFixedLocations(locations);
   useSavedLocationFeeds(locations, conditions.time, status.isOffline);
 
   async function handleSelect(location: SavedLocation): Promise<void> {
@@ -54,9 +58,9 @@ export function LocationsScreen({navigation}: RootScreenProps<'locations'>): Rea
       }>
       <ScrollContent contentContainerStyle={{paddingBottom: SCREEN_MARGIN}}>
         <SecondaryText>
-          Alerts and forecasts follow the place you choose. Save a few to see where the sky is clear.
+          {isEditing ? 'Rename or delete a location.' : 'Tap a location to get its alerts and forecasts.'}
         </SecondaryText>
-        <FeedNotice status={status} />
+        <FeedNotice status={status} frozenSince={findFrozenSince(feedData, conditions)} />
         {isEditing ? (
           <ListSection footer={canDeleteLocation(locations) ? undefined : LAST_LOCATION_NOTE}>
             {locations.map(location => (
@@ -78,12 +82,14 @@ export function LocationsScreen({navigation}: RootScreenProps<'locations'>): Rea
         )}
         <Row justify="space-between" gap={4} wrap style={{paddingBottom: 4}}>
           <CloudCredit />
-          <CaptionText>{`${countFixedLocations(locations)} of ${MAX_SAVED_LOCATION_COUNT} saved`}</CaptionText>
+          {locationCount >= MIN_DISPLAYED_LOCATION_COUNT && (
+            <CaptionText>{`${locationCount} of ${MAX_SAVED_LOCATION_COUNT} saved`}</CaptionText>
+          )}
         </Row>
         {!locations.some(location => location.isCurrent) && <LocateButton />}
       </ScrollContent>
       <Column paddingHorizontal={SCREEN_MARGIN} style={{paddingTop: 8, paddingBottom: insets.bottom + GAP}}>
-        <ActionButton icon="add" label="Add a place" onPress={handleAdd} />
+        <ActionButton icon="add" label="Add a location" onPress={handleAdd} />
       </Column>
     </Screen>
   );

@@ -39,7 +39,7 @@ it('links to the CC BY 4.0 license from About', async () => {
 it('shows the copyright and the license text of a package', async () => {
   await renderMore();
   await pressButton(/About/);
-  await pressButton(/^Open-source licences/);
+  await pressButton(/^Open-source licenses/);
 
   await pressButton(/^css-select/);
 

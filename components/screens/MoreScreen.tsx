@@ -48,7 +48,7 @@ export function MoreScreen(): ReactNode {
             icon="calendar-outline"
             iconColor="text.link"
             title="Planning"
-            subtitle="Any place, any date"
+            subtitle="Any location, any date"
             accessory={lockBadge}
           />
           <LinkRow

@@ -5,7 +5,7 @@ import {createFreshInstallServices, pressButton, renderApp, selectOption} from '
 async function submitCoordinates(latText, lonText) {
   await renderApp(createFreshInstallServices());
   await pressButton('Get started');
-  await pressButton('Choose a place instead');
+  await pressButton('Choose a location instead');
   await selectOption('Coordinates');
   await fireEvent.changeText(screen.getByLabelText('Latitude'), latText);
   await fireEvent.changeText(screen.getByLabelText('Longitude'), lonText);

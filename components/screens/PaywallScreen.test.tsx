@@ -32,7 +32,7 @@ it.each([
 
 it.each([
   ['pending', 'Continue', /waiting for approval/],
-  ['cancelled', 'Continue', /^Purchase cancelled/],
+  ['cancelled', 'Continue', /^Purchase canceled/],
   ['fails', 'Continue', /did not go through/],
   ['succeeds', 'Restore purchases', /^Nothing to restore/],
   ['unreachable', 'Restore purchases', /^Could not reach the store/],

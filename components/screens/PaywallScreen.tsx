@@ -16,13 +16,11 @@ import {usePurchase} from 'hooks/paywall/usePurchase';
 import {useCloseScreen} from 'hooks/useCloseScreen';
 import {useIsPro} from 'hooks/useIsPro';
 import {useShowToast} from 'hooks/useToast';
-import {applyAlpha} from 'theme/colors';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from 'theme/layout';
 
 const SKY_HEIGHT_FRACTION = 0.2;
 /** The title starts this far above the lower edge of the sky, in front of the ridges. */
 const TITLE_OVERLAP = 50;
-const CLOSE_BACKDROP_COLOR = applyAlpha('background', 0.6);
 
 export function PaywallScreen(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -51,12 +49,12 @@ export function PaywallScreen(): ReactNode {
         <PaywallFooter />
       </FullBleedScroll>
       <Column
+        background="background"
         radius={MIN_TOUCH_SIZE / 2}
         style={{
           position: 'absolute',
           top: insets.top + 8,
           right: SCREEN_MARGIN,
-          backgroundColor: CLOSE_BACKDROP_COLOR,
         }}>
         <RoundButton isFilled icon="close" label="Close" onPress={closeScreen} />
       </Column>

@@ -125,3 +125,9 @@ it('restores the custom threshold when a lapsed subscription is renewed', async 
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Kp 7.0'});
 });
+
+it('does not describe the automatic threshold while Custom is selected', async () => {
+  await renderSettings('pro', {thresholdMode: 'custom'});
+
+  expect(screen.queryByText(/^Automatic: /)).toBeNull();
+});

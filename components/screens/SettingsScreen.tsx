@@ -20,7 +20,7 @@ import {useSettingsForm} from 'hooks/useSettingsForm';
 import {SCREEN_MARGIN} from 'theme/layout';
 
 const UNIT_OPTIONS: SegmentOption<DisplaySettings['units']>[] = [
-  {value: 'metric', label: 'Kilometres'},
+  {value: 'metric', label: 'Kilometers'},
   {value: 'imperial', label: 'Miles'},
 ];
 const TIME_FORMAT_OPTIONS: SegmentOption<DisplaySettings['timeFormat']>[] = [
@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactNode {
         <FineTuneSection control={control} />
         <RecentAlertsSection />
         <ListSection title="Keeping watch" footer={describeBackgroundLimits(Platform.OS)}>
-          <LinkRow screen="locations" title="Saved locations" subtitle="Choose the place that alerts watch" />
+          <LinkRow screen="locations" title="Locations" subtitle="Choose the one that alerts watch" />
           <LinkRow screen="checkHistory" title="Check history" subtitle="When your phone really checked" />
           <LinkRow screen="nightWatch" title="Night Watch" subtitle="Stays awake and checks every minute" />
         </ListSection>

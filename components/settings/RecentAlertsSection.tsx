@@ -5,7 +5,6 @@ import {LinkRow} from 'components/content/LinkRow';
 import {ListSection} from 'components/content/ListSection';
 import {Column} from 'components/core';
 import {AlertEventRow} from 'components/logs/AlertEventRow';
-import {describeAlertReadings} from 'content/alerts/logs';
 import {capitalizeText} from 'content/format';
 import {useFormatter} from 'hooks/useFormatter';
 import {useStore} from 'hooks/useStore';
@@ -22,11 +21,7 @@ export function RecentAlertsSection(): ReactNode {
     <Column gap={8}>
       <ListSection title="Alert log">
         {events.map(event => (
-          <AlertEventRow
-            key={event.id}
-            event={event}
-            subtitle={`${capitalizeText(formatRecentTime(event.firedAt))}, ${describeAlertReadings(event)}`}
-          />
+          <AlertEventRow key={event.id} event={event} timeText={capitalizeText(formatRecentTime(event.firedAt))} />
         ))}
         <LinkRow screen="alertLog" title="All alerts" subtitle={isEmpty ? 'None so far' : undefined} />
       </ListSection>

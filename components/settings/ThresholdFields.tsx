@@ -63,7 +63,7 @@ export function ThresholdFields({control, visibleKp}: ThresholdFieldsProps): Rea
         control={control}
         name="thresholdMode"
         title="Threshold"
-        subtitle={describeAutomaticThreshold(visibleKp)}
+        subtitle={mode === 'custom' ? 'Custom: alerts at the Kp you choose' : describeAutomaticThreshold(visibleKp)}
         options={MODE_OPTIONS}
       />
       {mode === 'custom' && <CustomKpField control={control} visibleKp={visibleKp} />}

@@ -1,11 +1,11 @@
 export const PRIVACY_TERMS = [
   {
     title: 'No account, no ads, no tracking',
-    text: 'The app has no server and no analytics. Your places, settings, alerts and photos are stored on your phone.',
+    text: 'The app has no server and no analytics. Your locations, settings, alerts and photos are stored on your phone.',
   },
   {
     title: 'Your exact position stays with you',
-    text: 'Visibility, alerts and place search all run on your phone. For the cloud forecast, Open-Meteo gets each place rounded to 0.1°, about 11 km or 7 miles.',
+    text: 'Visibility, alerts and location search all run on your phone. For the cloud forecast, Open-Meteo gets each location rounded to 0.1°, about 11 km or 7 miles.',
   },
   {
     title: 'What the data services see',

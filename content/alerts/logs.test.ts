@@ -13,7 +13,8 @@ it.each([
 it.each([
   [{nextIntervalMinutes: 3}, 'Kp 5.3, storm mode'],
   [{failedFeedCount: 1}, 'Kp 5.3, 1\u00a0download failed'],
-  [{liveKp: null, failedFeedCount: 6}, 'Kp —, 6\u00a0downloads failed'],
+  [{liveKp: null, failedFeedCount: 6}, 'Could not get data'],
+  [{liveKp: null}, 'No current Kp from NOAA'],
 ])('describes a check with %j', (changes, expectedText) => {
   expect(describeCheck(createCheckRecord(changes))).toBe(expectedText);
 });

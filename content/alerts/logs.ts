@@ -18,7 +18,7 @@ export const ALERT_LOG_EXPLANATION: Explanation = {
     'Sent: the alert went to your phone with a sound and a banner.',
     'Silent: it came during your quiet hours, so it made no sound and showed no banner.',
     'Suppressed: cloud hid the sky, so you were not disturbed. The alert follows if the sky clears in time.',
-    'Refused: your phone did not allow the notification. Check that notifications are on.',
+    'Refused: notifications were off for this app, so your phone did not show the alert.',
   ],
 };
 
@@ -40,6 +40,9 @@ export function describeAlertReadings({kp, cloud}: AlertEvent): string {
 
 /** "Kp 5.3, storm mode, 2 downloads failed" */
 export function describeCheck({liveKp, nextIntervalMinutes, failedFeedCount}: CheckRecord): string {
+  if (liveKp === null) {
+    return failedFeedCount > 0 ? 'Could not get data' : 'No current Kp from NOAA';
+  }
   const parts = [`Kp ${formatKp(liveKp)}`];
   if (nextIntervalMinutes === STORM_INTERVAL_MINUTES) {
     parts.push('storm mode');

@@ -25,7 +25,7 @@ export function describeBlocker(blocker: AlertBlocker, context: BlockerContext):
         ? 'It does not get dark enough here.'
         : `It does not get dark enough here until ${formatIsoDate(context.nextDarkDate, 'd\u00a0MMMM')}.`;
     case 'outOfRange':
-      return 'The aurora almost never reaches this place.';
+      return 'The aurora almost never reaches this location.';
     case 'allowanceUsed':
       return 'You have had tonight’s free alerts. They start again at noon.';
     case 'overcast':

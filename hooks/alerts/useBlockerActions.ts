@@ -31,7 +31,7 @@ export function useBlockerActions({
   const {updateSettings} = useAlertSettings();
   const openSettingsAction = useOpenSettingsAction();
   const retryAction = {label: 'Retry', onPress: feedStatus.refreshFeeds};
-  const changeLocationAction = {label: 'Other places', onPress: () => navigation.navigate('locations')};
+  const changeLocationAction = {label: 'Locations', onPress: () => navigation.navigate('locations')};
 
   return {
     notificationsNotAsked: {label: 'Allow', onPress: notificationPermission.requestAccess},
