@@ -29,9 +29,14 @@ function readCells(triples: (unknown[] | null)[]): Uint8Array {
   let validCount = 0;
   for (let index = 0; index < triples.length; index++) {
     const triple = triples[index];
+    const probability = triple?.[2];
+    // Most cells are 0, which `cells` already holds.
+    if (probability === 0) {
+      validCount++;
+      continue;
+    }
     const lon = triple?.[0];
     const lat = triple?.[1];
-    const probability = triple?.[2];
     if (typeof lon !== 'number' || typeof lat !== 'number' || typeof probability !== 'number') {
       continue;
     }
