@@ -8,6 +8,8 @@ function createProject({displayName, platform, testMatch, ignorePatterns = [], .
     displayName,
     testMatch,
     testPathIgnorePatterns: ['/node_modules/', ...ignorePatterns],
+    // A global is slow to look up inside Jest's sandbox, and the rules call Math constantly.
+    sandboxInjectedGlobals: ['Math'],
     modulePaths: ['<rootDir>'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/(ios|android)/'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/console.ts'],
@@ -42,6 +44,9 @@ function createNodeProject(displayName, pattern, ignorePatterns) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Rendering the whole app fills a worker's heap, which slows its later tests and its exit.
+  workerIdleMemoryLimit: '1GB',
+  workerGracefulExitTimeout: 5000,
   projects: [
     createNodeProject('unit', '**/*.test.ts', ['<rootDir>/tests/(recordings|native)/']),
     createPlatformProject('ios'),

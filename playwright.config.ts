@@ -5,6 +5,7 @@ import {findChromium} from 'scripts/findChromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'dot',
