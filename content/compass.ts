@@ -24,7 +24,7 @@ export function describeTarget({kind, bearing}: LookTarget, verdict: Verdict | n
     case 'aurora':
       return {title: `Face ${direction}`, detail: describeAurora(verdict, direction)};
     case 'tooFar':
-      return {title: 'Too far for aurora', detail: 'It almost never reaches this place'};
+      return {title: 'Too far for aurora', detail: 'It almost never reaches this location'};
     case 'outOfRange':
       return {title: 'No aurora in range', detail: `It would first appear to the ${direction}`};
     case 'daylight':

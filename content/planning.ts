@@ -16,7 +16,7 @@ export const ODDS_CAVEAT = 'Cloud is not included. You also need a clear sky, so
 export const ODDS_EXPLANATION: Explanation = {
   title: 'How the odds are counted',
   paragraphs: [
-    `Your dates are looked up in every year since ${ARCHIVE_START_YEAR}. A year counts when at least one of those days reached the Kp that this place needs.`,
+    `Your dates are looked up in every year since ${ARCHIVE_START_YEAR}. A year counts when at least one of those days reached the Kp that this destination needs.`,
     'The stay is counted as a whole, because active nights come in runs. Nights without darkness are skipped, and so are years with a gap in the record.',
     'This counts activity only: the peak may fall in daylight, and cloud is not included.',
     'Activity also follows the Sun’s 11-year cycle, so any one year can be well above or below this average.',

@@ -2,15 +2,15 @@ import type {ReactNode} from 'react';
 
 import {RetryNotice} from 'components/content/RetryNotice';
 import type {Formatter} from 'content/format';
+import {findFrozenSince} from 'domain/verdictAge';
 import type {FeedStatus} from 'hooks/feeds/useFeedStatus';
+import {useConditions} from 'hooks/useConditions';
 import {useFormatter} from 'hooks/useFormatter';
 
 const MAX_LISTED_FEED_COUNT = 2;
 
 interface FeedNoticeProps {
   status: FeedStatus;
-  /** The result of `findFrozenSince`, on a screen that shows NOAA's live data. */
-  frozenSince?: number | null;
 }
 
 function describeProblem(status: FeedStatus, frozenSince: number | null, {formatRecentTime}: Formatter): string | null {
@@ -36,8 +36,9 @@ function describeProblem(status: FeedStatus, frozenSince: number | null, {format
 }
 
 /** Says why the data on screen is not current. Renders nothing while every feed works. */
-export function FeedNotice({status, frozenSince = null}: FeedNoticeProps): ReactNode {
-  const message = describeProblem(status, frozenSince, useFormatter());
+export function FeedNotice({status}: FeedNoticeProps): ReactNode {
+  const {feedData, conditions} = useConditions();
+  const message = describeProblem(status, findFrozenSince(feedData, conditions), useFormatter());
   if (status.lastUpdatedAt === null || message === null) {
     return null;
   }

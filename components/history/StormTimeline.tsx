@@ -40,7 +40,7 @@ interface StormTimelineProps extends ReportsNoticeProps {
 
 function ReportsNotice({status}: ReportsNoticeProps): ReactNode {
   if (status.state === 'ready' || status.state === 'loading') {
-    return <FeedNotice status={status} />;
+    return (status.isOffline || status.failedLabels.length > 0) && <FeedNotice status={status} />;
   }
   return (
     <RetryNotice

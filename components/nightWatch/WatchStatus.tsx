@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {OpenMeteoLink} from 'components/content/OpenMeteoLink';
 import {Column} from 'components/core';
 import {RED_TEXT} from 'components/nightWatch/textStyles';
 import {SecondaryText} from 'components/text';
@@ -30,6 +31,9 @@ export function WatchStatus(): ReactNode {
       <SecondaryText align="center" style={RED_TEXT.muted}>
         {`Checking every minute${lastCheckText}\nLeave this open, plugged in, with sound on.`}
       </SecondaryText>
+      <Column align="center">
+        <OpenMeteoLink textStyle={RED_TEXT.muted} />
+      </Column>
     </Column>
   );
 }

@@ -17,7 +17,7 @@ function describeActivePhase({phase, etaMin}: SubstormState): string | null {
     case 'Onset':
       return 'A substorm has just started';
     case 'Expansion':
-      return 'A substorm is under way';
+      return 'A substorm is underway';
     default:
       return null;
   }

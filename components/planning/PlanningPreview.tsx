@@ -48,7 +48,7 @@ export function PlanningPreview({onUnlock}: PlanningPreviewProps): ReactNode {
         <Notice
           icon="sparkles"
           iconColor="pro"
-          message="Try this example trip. With Pro, you choose any place and date."
+          message="Try this example trip. With Pro, you choose any destination and date."
         />
         <TripPlanner initialTrip={trip} onChange={setTrip} onLockedPress={handleUnlock} />
       </ScrollContent>

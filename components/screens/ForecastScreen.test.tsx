@@ -76,7 +76,7 @@ it('keeps the L1 panel when the Kp forecast fails', async () => {
 
 describe('the requested section', () => {
   it.each([
-    [/^Kp: /, 'kp'],
+    [/^3-hour Kp: /, 'kp'],
     [/^Cloud: /, 'cloud'],
     [/^Best tonight/, 'nights'],
     [/^Bz: /, 'solarWind'],
@@ -102,7 +102,7 @@ describe('the requested section', () => {
 
   it('loses its highlight after HIGHLIGHT_DURATION_MS', async () => {
     await renderApp(await createAppServices());
-    await fireEvent.press(screen.getByRole('button', {name: /^Kp: /}));
+    await fireEvent.press(screen.getByRole('button', {name: /^3-hour Kp: /}));
     const highlight = screen.getByTestId('highlight-kp');
 
     await waitFor(() => expect(highlight).not.toBeOnTheScreen(), {timeout: 4 * HIGHLIGHT_DURATION_MS});

@@ -15,7 +15,6 @@ import {LocationCard} from 'components/savedLocations/LocationCard';
 import {CaptionText, SecondaryText} from 'components/text';
 import {MAX_SAVED_LOCATION_COUNT, type SavedLocation} from 'domain/location';
 import {canDeleteLocation, countFixedLocations} from 'domain/savedLocations';
-import {findFrozenSince} from 'domain/verdictAge';
 import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
 import {useSavedLocationFeeds} from 'hooks/feeds/useSavedLocationFeeds';
 import {useLocations} from 'hooks/location/useLocations';
@@ -32,7 +31,7 @@ const LAST_LOCATION_NOTE = 'Alerts need a location to watch. Add another before 
 export function LocationsScreen({navigation}: RootScreenProps<'locations'>): ReactNode {
   const insets = useSafeAreaInsets();
   const {locations, selectLocation} = useLocations();
-  const {location: selectedLocation, conditions, feedData} = useConditions();
+  const {location: selectedLocation, conditions} = useConditions();
   const status = useFeedStatus(Object.values(useConditionsQueries()));
   const [isEditing, startEditing, stopEditing] = useDisclosure();
   const closeScreen = useCloseScreen();
@@ -60,7 +59,7 @@ export function LocationsScreen({navigation}: RootScreenProps<'locations'>): Rea
         <SecondaryText>
           {isEditing ? 'Rename or delete a location.' : 'Tap a location to get its alerts and forecasts.'}
         </SecondaryText>
-        <FeedNotice status={status} frozenSince={findFrozenSince(feedData, conditions)} />
+        <FeedNotice status={status} />
         {isEditing ? (
           <ListSection footer={canDeleteLocation(locations) ? undefined : LAST_LOCATION_NOTE}>
             {locations.map(location => (

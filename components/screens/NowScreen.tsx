@@ -14,9 +14,8 @@ import {MeasurementGrid} from 'components/now/MeasurementGrid';
 import {SubstormLink} from 'components/now/SubstormLink';
 import {TonightCard} from 'components/now/TonightCard';
 import {VerdictSummary} from 'components/now/VerdictSummary';
-import {findFrozenSince} from 'domain/verdictAge';
 import {useFeedStatus} from 'hooks/feeds/useFeedStatus';
-import {useConditions, useConditionsQueries} from 'hooks/useConditions';
+import {useConditionsQueries} from 'hooks/useConditions';
 
 const SKY_HEIGHT_FRACTION = 0.28;
 const MIN_SKY_HEIGHT = 190;
@@ -39,7 +38,6 @@ export function NowScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const skyHeight = insets.top + Math.max(MIN_SKY_HEIGHT, Math.round(SKY_HEIGHT_FRACTION * windowHeight));
-  const {conditions, feedData} = useConditions();
   const status = useFeedStatus(Object.values(useConditionsQueries()));
   return (
     <FullBleedScroll onRefresh={status.refreshFeeds} testID="now-screen">
@@ -49,7 +47,7 @@ export function NowScreen(): ReactNode {
       </Column>
       <VerdictSummary status={status} />
       <FeedStateView status={status} skeleton={SKELETON}>
-        <FeedNotice status={status} frozenSince={findFrozenSince(feedData, conditions)} />
+        <FeedNotice status={status} />
         <TonightCard isOffline={status.isOffline} />
         <SubstormLink />
         <MeasurementGrid isOffline={status.isOffline} />

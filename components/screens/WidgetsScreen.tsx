@@ -43,7 +43,7 @@ export function WidgetsScreen(): ReactNode {
         <WidgetSteps />
         <CaptionText>
           Widgets update each time the app checks the sky, and turn gray when their data is over{' '}
-          {STALE_AFTER_MS / MINUTE_MS} minutes old. They never show your place name or coordinates.
+          {STALE_AFTER_MS / MINUTE_MS} minutes old. They never show your location’s name or coordinates.
         </CaptionText>
       </ScrollContent>
     </Screen>

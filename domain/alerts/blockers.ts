@@ -42,7 +42,7 @@ export interface AlertBlockerInput {
   /** Null until the system has answered. */
   notificationStatus: 'undetermined' | 'granted' | 'denied' | null;
   isOffline: boolean;
-  /** True when the verdict is unknown and no download is in progress. */
+  /** True when the verdict is unknown and its downloads have ended or already failed once. */
   isDataMissing: boolean;
   hasDarknessTonight: boolean;
   visibleKp: number | null;
