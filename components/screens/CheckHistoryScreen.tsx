@@ -24,10 +24,10 @@ function getRecordTime(record: CheckRecord): number {
 
 export function CheckHistoryScreen(): ReactNode {
   const {formatTime} = useFormatter();
-  const startCheck = useAlertCheck();
+  const runCheck = useAlertCheck();
 
   function handleCheckPress(): void {
-    startCheck('foreground');
+    void runCheck('foreground');
   }
 
   function renderRecord(record: CheckRecord): ReactNode {

@@ -12,14 +12,14 @@ const STORM_MODE_HOLD_MS = 60 * MINUTE_MS;
 /** The grid is worth downloading from `margin` below the location's visibleKp, and from `maxKp` anywhere. */
 const GRID_DOWNLOAD = {maxKp: 5, margin: 2};
 
-export interface CadenceState {
+interface CadenceState {
   /** The last known live Kp. */
   previousKp: number | null;
   /** When Kp last rose, or the phase was last Growth or Onset. */
   lastActiveAt: number | null;
 }
 
-export interface CadenceInput {
+interface CadenceInput {
   time: number;
   liveKp: number | null;
   phase: SubstormPhase;

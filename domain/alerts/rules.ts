@@ -12,9 +12,9 @@ import type {IsoDate} from 'utils/timeZone';
 /** A level must stay unmet this long before it can fire again, so that a hovering value alerts once. */
 const REARM_AFTER_MS = 30 * MINUTE_MS;
 
-export type NightLevel = 'VISIBLE' | 'GO';
+type NightLevel = 'VISIBLE' | 'GO';
 
-export interface LevelState {
+interface LevelState {
   /** True from a delivery until the level is re-armed. */
   isAlerted: boolean;
   /** Since when the level has been unmet, while `isAlerted`. */
@@ -35,7 +35,7 @@ export interface AlertState {
   isSoundPending: boolean;
 }
 
-export interface AlertDecision {
+interface AlertDecision {
   /** The entry to log. It is delivered when `suppressedReason` is null. */
   event: {level: NightLevel; suppressedReason: SuppressedReason | null; silent: boolean} | null;
   state: AlertState;
@@ -124,9 +124,7 @@ function applyFallingEdges(
 function isAlertDue(
   level: NightLevel,
   state: AlertState,
-  wholeKp: number | null,
-  isPro: boolean,
-  isQuiet: boolean,
+  {wholeKp, isPro, isQuiet}: {wholeKp: number | null; isPro: boolean; isQuiet: boolean},
 ): boolean {
   const {isAlerted, isAllowanceUsed} = state.levels[level];
   if (!isPro) {
@@ -183,7 +181,7 @@ export function evaluateAlert(
   );
   const wholeKp = getWholeKp(conditions);
   const isQuiet = isInQuietHours(settings.quietHours, conditions.time, conditions.timeZone);
-  if (level === undefined || !isAlertDue(level, state, wholeKp, settings.isPro, isQuiet)) {
+  if (level === undefined || !isAlertDue(level, state, {wholeKp, isPro: settings.isPro, isQuiet})) {
     return {event: null, state};
   }
   const suppressedReason = findSuppressedReason(conditions);

@@ -18,7 +18,7 @@ export interface AlertSettings {
   quietEnd: string;
 }
 
-export interface QuietHours {
+interface QuietHours {
   start: string;
   end: string;
 }

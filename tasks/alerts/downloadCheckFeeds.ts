@@ -25,7 +25,7 @@ const ACTIVITY_FEEDS: Feed<unknown>[] = [minuteKpFeed, kpFeed, solarWindFeed];
 const OUTLOOK_FEEDS: Feed<unknown>[] = [kpForecastFeed, scalesFeed];
 const LARGE_FEEDS: Feed<unknown>[] = [ovalFeed, primaryGoesFeed, secondaryGoesFeed];
 
-export interface CheckDownloads {
+interface CheckDownloads {
   feedData: FeedData;
   /** Includes the feeds that missed the deadline. */
   failedFeedCount: number;
