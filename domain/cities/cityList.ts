@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import {bisectLeft} from 'd3-array';
 
 import type {NamedLocation} from 'domain/location';
@@ -7,21 +8,21 @@ import {resolveTimeZone} from 'utils/timeZone';
 /** Stored coordinates are whole hundredths of a degree. */
 export const COORDINATE_SCALE = 100;
 
+type NumericColumnName = 'lats' | 'lons' | 'regionIndexes' | 'timeZoneIndexes';
+
 /** Parallel columns, in descending order of population. */
 export interface CityFile {
   /** The normalized names, one per line. */
   searchNames: string;
   /** The names that `capitalizeWords` does not restore from `searchNames`, and their rows in ascending order. */
   spellings: {rowIndexes: number[]; names: string[]};
-  lats: number[];
-  lons: number[];
-  regionIndexes: number[];
-  timeZoneIndexes: number[];
+  /** Base64 of little-endian 16-bit integers, which is a third smaller than an array in Hermes bytecode. */
+  packedColumns: Record<NumericColumnName, string>;
   regions: string[];
   timeZones: string[];
 }
 
-export interface CityList extends CityFile {
+export interface CityList extends CityFile, Record<NumericColumnName, Int16Array> {
   /** Every normalized name between two line breaks, so that a native string search scans the whole list. */
   searchText: string;
   /** The position of each line break in `searchText`. */
@@ -30,13 +31,26 @@ export interface CityList extends CityFile {
 
 let cityList: CityList | undefined;
 
+function unpackColumn(base64: string): Int16Array {
+  return new Int16Array(toByteArray(base64).buffer);
+}
+
 function indexCityFile(file: CityFile): CityList {
   const searchText = `\n${file.searchNames}\n`;
   const lineOffsets: number[] = [];
   for (let offset = 0; offset >= 0; offset = searchText.indexOf('\n', offset + 1)) {
     lineOffsets.push(offset);
   }
-  return {...file, searchText, lineOffsets};
+  const {lats, lons, regionIndexes, timeZoneIndexes} = file.packedColumns;
+  return {
+    ...file,
+    searchText,
+    lineOffsets,
+    lats: unpackColumn(lats),
+    lons: unpackColumn(lons),
+    regionIndexes: unpackColumn(regionIndexes),
+    timeZoneIndexes: unpackColumn(timeZoneIndexes),
+  };
 }
 
 /** The list is large, so it is evaluated on first use instead of at launch. */
