@@ -2,6 +2,13 @@ const path = require('node:path');
 
 const {getDefaultConfig} = require('expo/metro-config');
 
+// Expo's dev server calls this on each reload, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, {resolve, reject}));
+  return resolvers;
+};
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.transformer.getTransformOptions = require('../metro.config').transformer.getTransformOptions;
