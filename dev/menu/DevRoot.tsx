@@ -1,7 +1,8 @@
-import {type ReactNode, useEffect, useState} from 'react';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {type PropsWithChildren, type ReactNode, useEffect, useState} from 'react';
+import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {App} from 'App';
+import {Column} from 'components/core';
 import {openLinkInBrowser} from 'dev/browser';
 import {clearDevStorage} from 'dev/devStorage';
 import type {FakeServices} from 'dev/fakeServices';
@@ -11,10 +12,22 @@ import {startDevServices} from 'dev/startDevServices';
 import {DEEP_LINKS} from 'routes';
 import {PALETTE} from 'theme/colors';
 
+const MARKER_STRIP_HEIGHT = 22;
+
 interface DevRootProps {
   initialChanges: Record<string, string>;
   /** False hides the sample marker and notification banners, for screenshots. */
   hasOverlay: boolean;
+}
+
+/** A browser has no status bar, so this reserves a strip for the sample marker. */
+function BelowStatusBar({children}: PropsWithChildren): ReactNode {
+  const hasStatusBar = useSafeAreaInsets().top > 0;
+  return (
+    <Column flex={1} style={{marginTop: hasStatusBar ? 0 : MARKER_STRIP_HEIGHT}}>
+      {children}
+    </Column>
+  );
 }
 
 /** Runs the app on fakes, and starts it again after each change in the developer menu. */
@@ -39,7 +52,7 @@ export function DevRoot({initialChanges, hasOverlay}: DevRootProps): ReactNode {
 
   return (
     <SafeAreaProvider style={{backgroundColor: PALETTE.background}}>
-      {services && <App services={services} />}
+      <BelowStatusBar>{services && <App services={services} />}</BelowStatusBar>
       {services && hasOverlay && (
         <>
           <DevMenu services={services} onChange={handleChange} onReset={handleReset} />
