@@ -10,7 +10,7 @@ it.each([
   ['Cloud is in the way. Watch for gaps to the north', {liveKp: 5, getCloud: () => 75}],
   ['Cloud may hide it.', {liveKp: 5, getCloud: () => 50}],
   ['A bright moon dims it.', {liveKp: 5, isoTime: '2026-11-24T22:00Z'}],
-  ['Too quiet. It is visible here from about Kp 4.3.', {}],
+  ['Too quiet. It is visible here from about Kp\u00a04.3.', {}],
   ['The aurora almost never comes this far from the poles.', {coordinates: MIAMI, isoTime: '2026-11-05T04:00Z'}],
   ['Daylight. It is dark enough from 17:48.', {isoTime: '2026-11-05T13:00Z'}],
   ['Still some daylight.', {isoTime: '2026-11-05T17:30Z'}],

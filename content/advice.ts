@@ -54,7 +54,7 @@ export function describeQuietSky(kp: number | null, visibleKp: number | null): s
   if (kp !== null && isKpAtLeast(kp, visibleKp)) {
     return 'The aurora is out of range at this hour.';
   }
-  return `Too quiet. It is visible here from about Kp ${formatThresholdKp(visibleKp)}.`;
+  return `Too quiet. It is visible here from about Kp\u00a0${formatThresholdKp(visibleKp)}.`;
 }
 
 /** The advice under the verdict: where to look, or why there is nothing to see. */

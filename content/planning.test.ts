@@ -19,7 +19,7 @@ it.each([
 
 it.each([
   [false, 9, 'Daylight hides the aurora at this time.'],
-  [true, 1, 'Too quiet. It is visible here from about Kp 3.0.'],
+  [true, 1, 'Too quiet. It is visible here from about Kp\u00a03.0.'],
   [true, 3, 'The aurora is out of range at this hour.'],
 ])('gives the reason for None with isDark=%p at Kp %i', (isDark, kp, expectedText) => {
   expect(describeSimulation({isDark, verdict: 'None', view: null}, kp, 3)).toBe(expectedText);

@@ -27,7 +27,7 @@ export function ReadoutTooltip({readout, x, width, cursorHeight}: ReadoutTooltip
     <Column aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Column background="text" style={[styles.cursor, {left: x - 0.5, height: cursorHeight}]} />
       {/* The spacers share the free width in proportion to `x`, which keeps the label inside the chart. */}
-      <Row style={styles.labelRow}>
+      <Row background="surface" style={styles.labelRow}>
         <Column flex={x} />
         <Column background="surface.raised" radius={10} paddingHorizontal={10} paddingVertical={4} style={styles.label}>
           <CaptionText isCompact>{readout.label}</CaptionText>

@@ -97,7 +97,7 @@ it('gives no direction, height or haptic tick where no Kp makes the aurora visib
   await emitHeading(services, 0);
 
   expect(screen.getByRole('heading', {name: 'Too far for aurora'})).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Turn|Straight ahead|Look here|How high)/)).toBeNull();
+  expect(screen.queryByText(/^(Turn|Straight ahead|Look here|Brightest at)/)).toBeNull();
   expect(services.haptics.tickCount).toBe(0);
 });
 

@@ -57,7 +57,7 @@ export function DirectionCards({
         isStale={isStale}
       />
       <DirectionCard
-        label="How high"
+        label="Brightest at"
         value={`${formatNumber(elevation)}°`}
         detail={capitalizeText(describeElevation(elevation))}
         isStale={isStale}

@@ -101,6 +101,11 @@ export function TonightChart({width, hours, time, formatter, isStale}: TonightCh
         Moon
       </ChartLabel>
       {hours.map(renderHour)}
+      {hours.every(hour => hour.cloudTotal === null) && (
+        <ChartLabel x={LABEL_WIDTH} y={ROW_Y.cloud + 10}>
+          No forecast
+        </ChartLabel>
+      )}
       {renderMoonTrack(hours, 'surface.raised', 1)}
       {findRuns(hours, hour => hour.moon.altitude > 0).map(run =>
         renderMoonTrack(run, 'moon', 0.35 + 0.65 * run[0].moon.fraction),

@@ -26,6 +26,11 @@ const MIN_LABELED_BAR_COUNT = 3;
 const SMALL_CHART = {left: MARGIN, right: RIGHT_EDGES.small, top: 72, bottom: 121};
 const MEDIUM_CHART = {left: 128, right: RIGHT_EDGES.medium, top: MARGIN, bottom: 121};
 
+interface ForecastBar extends KpBar {
+  /** The bar's end if dusk falls within it, and otherwise its start. */
+  viewingTime: number;
+}
+
 interface Peak {
   kp: number;
   label: string;
@@ -36,16 +41,19 @@ interface Peak {
  * Darkness is marked per bar, because exact times of dusk and dawn would reveal the user's position.
  * Any overlap counts, as it does for a night's peak on Forecast.
  */
-function listBars({conditions, timeZone}: DrawingInput): KpBar[] {
+function listBars({conditions, timeZone}: DrawingInput): ForecastBar[] {
   const {kpIntervals, darkIntervals} = computeForecastTimeline(conditions, timeZone, 0);
   return kpIntervals.slice(0, kpIntervals.findLastIndex(({kp}) => kp !== null) + 1).map(interval => ({
     ...interval,
     isDark: darkIntervals.some(darkness => intersectIntervals(darkness, interval) !== null),
+    viewingTime: darkIntervals.some(({start}) => start > interval.start && start < interval.end)
+      ? interval.end
+      : interval.start,
   }));
 }
 
 /** Returns the highest dark bar, or the highest of all when none is dark. */
-function findPeak(bars: KpBar[], {formatDate, formatTime}: Formatter): Peak | null {
+function findPeak(bars: ForecastBar[], {formatDate, formatTime}: Formatter): Peak | null {
   const darkBars = bars.filter(bar => bar.isDark && bar.kp !== null);
   const bar = greatest(darkBars.length > 0 ? darkBars : bars, ({kp}) => kp ?? -1);
   if (bar === undefined || bar.kp === null) {
@@ -54,7 +62,7 @@ function findPeak(bars: KpBar[], {formatDate, formatTime}: Formatter): Peak | nu
   return {
     kp: bar.kp,
     label: bar.isDark ? 'Night peak' : 'Peak',
-    timeText: `${formatDate(bar.start, 'EEE')} ${formatTime(bar.start)}`,
+    timeText: `${formatDate(bar.viewingTime, 'EEE')} ${formatTime(bar.viewingTime)}`,
   };
 }
 
