@@ -139,7 +139,7 @@ describe('Kp forecast', () => {
 
     const frame = buildFrame(replaceKpForecast(input, {'2026-11-20T15:00-06:00': 5}), 'KpForecast');
 
-    expect(listTexts(frame)).toEqual(expect.arrayContaining(['5.0', 'Night peak']));
+    expect(listTexts(frame)).toEqual(expect.arrayContaining(['5.0', 'Night peak', 'Fri 18:00']));
   });
 
   it('limits the peak of the small size to 24 hours', () => {
