@@ -55,14 +55,15 @@ it('downloads the live grid when it is dark only at an unselected location', asy
 it('starts the next cloud request only when the previous one has settled', async () => {
   const services = await createAppServices({scenario: 'daylight'});
   await updateStore(services, LOCATIONS_STORE, createSavedLocations(5));
-  const firstResponse = Promise.withResolvers();
-  services.providers.overrides.set('latitude=47.3&', () => firstResponse.promise);
+  let resolveFirstResponse;
+  const firstResponse = new Promise(resolve => (resolveFirstResponse = resolve));
+  services.providers.overrides.set('latitude=47.3&', () => firstResponse);
   const countRequestedLocations = () =>
     new Set(services.providers.requestedUrls.filter(url => url.includes('longitude=-92.1&'))).size;
   await renderApp(services, 'locations');
   expect(countRequestedLocations()).toBe(1);
 
-  firstResponse.resolve({status: 404, body: ''});
+  resolveFirstResponse({status: 404, body: ''});
   await flushPendingWork();
 
   expect(countRequestedLocations()).toBe(5);

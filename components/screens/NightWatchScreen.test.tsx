@@ -6,7 +6,8 @@ import {seedFeedCache} from 'dev/seedState';
 import {ALERT_LOG_STORE, CHECK_HISTORY_STORE} from 'storage/alertLog';
 import {addLocation} from 'tasks/savedLocations';
 import {createSteadyWind} from 'tests/createSteadyWind';
-import {createAppServices, pressButton, renderApp} from 'tests/renderApp';
+import {installFakeIntervals} from 'tests/installFakeIntervals';
+import {createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
 import {createAlertEvent} from 'tests/sampleEntries';
 import {updateStore} from 'tests/updateStore';
 import {MINUTE_MS} from 'utils/duration';
@@ -15,7 +16,7 @@ jest.mock('expo-keep-awake');
 
 const STEADY_WIND = createSteadyWind({bz: -12});
 
-beforeEach(() => jest.useFakeTimers({advanceTimers: true}));
+beforeEach(installFakeIntervals);
 afterEach(() => jest.useRealTimers());
 
 async function renderNightWatch(settings = {}, scenarioChanges = {}) {
@@ -26,7 +27,8 @@ async function renderNightWatch(settings = {}, scenarioChanges = {}) {
 
 async function advanceMinute(services) {
   services.clock.advanceTime(MINUTE_MS);
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await act(() => jest.advanceTimersByTime(MINUTE_MS));
+  await flushPendingWork();
 }
 
 async function countNightWatchChecks(services) {

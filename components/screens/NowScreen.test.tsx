@@ -5,6 +5,7 @@ import {seedFeedCache} from 'dev/seedState';
 import {MIAMI} from 'tests/coordinates';
 import {createSteadyWind} from 'tests/createSteadyWind';
 import {restartServices} from 'tests/createTestServices';
+import {installFakeIntervals} from 'tests/installFakeIntervals';
 import {changeAppState, createAppServices, flushPendingWork, pressButton, renderApp} from 'tests/renderApp';
 import {PALETTE} from 'theme/colors';
 import {HOUR_MS, MINUTE_MS} from 'utils/duration';
@@ -195,7 +196,7 @@ describe('refreshing', () => {
   });
 
   describe('after one minute', () => {
-    beforeEach(() => jest.useFakeTimers({advanceTimers: 1}));
+    beforeEach(installFakeIntervals);
     afterEach(() => jest.useRealTimers());
 
     it.each([
@@ -206,7 +207,7 @@ describe('refreshing', () => {
       await renderApp(services);
       await changeAppState(appState);
 
-      await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+      await act(() => jest.advanceTimersByTime(MINUTE_MS));
       await flushPendingWork();
 
       expect(countRequests(services, 'planetary_k_index_1m')).toBe(expectedCount);

@@ -1,6 +1,7 @@
 import {act} from '@testing-library/react-native';
 
 import {CHECK_HISTORY_STORE} from 'storage/alertLog';
+import {installFakeIntervals} from 'tests/installFakeIntervals';
 import {createAppServices, flushPendingWork, renderApp} from 'tests/renderApp';
 import {MINUTE_MS} from 'utils/duration';
 
@@ -10,7 +11,7 @@ async function passMinutes(services, minutes) {
   await flushPendingWork();
 }
 
-beforeEach(() => jest.useFakeTimers({advanceTimers: 1}));
+beforeEach(installFakeIntervals);
 afterEach(() => jest.useRealTimers());
 
 it('runs one check at launch', async () => {
