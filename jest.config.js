@@ -10,6 +10,8 @@ function createProject({displayName, platform, testMatch, ignorePatterns = [], .
     testPathIgnorePatterns: ['/node_modules/', ...ignorePatterns],
     // A global is slow to look up inside Jest's sandbox, and the rules call Math constantly.
     sandboxInjectedGlobals: ['Math'],
+    // On Node 20, passing a fake handle to the real clearImmediate blocks the next immediate, and `act` with it.
+    fakeTimers: {doNotFake: ['setImmediate', 'clearImmediate']},
     modulePaths: ['<rootDir>'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/(ios|android)/'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/console.ts'],
